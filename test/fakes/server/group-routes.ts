@@ -1,0 +1,82 @@
+import {
+  type JoinedGroup,
+  joinRequestSchema,
+  type OwnGroup,
+} from '@nearhand/domain/contract/groups';
+import { GROUP_MAX_MEMBERS } from '@nearhand/domain/limits';
+
+import { generateJoinCode } from './accounts';
+import { refreshSnapshots } from './events';
+import { getRateLimit } from './rate-limits';
+import {
+  ApiError,
+  parseInput,
+  replyJson,
+  replyNoContent,
+  type Routes,
+  type UserRequest,
+} from './routing';
+import type { StoredUser } from './state';
+
+function buildOwnGroup({ group }: StoredUser): OwnGroup {
+  const members = group.members.map(({ id, firstName }) => ({ userId: id, firstName }));
+  return { id: group.id, joinCode: group.joinCode, members };
+}
+
+function buildJoinedGroup(owner: StoredUser): JoinedGroup {
+  return { id: owner.group.id, ownerFirstName: owner.firstName };
+}
+
+/** The owner of the group in the path, which only the owner and the members may know of. */
+function getGroupOwner({ state, user, pathIds: [groupId] }: UserRequest): StoredUser {
+  const owner = state.users.find(({ group }) => group.id === groupId);
+  if (owner === user || owner?.group.members.includes(user)) return owner;
+  throw new ApiError('not_found');
+}
+
+export const groupRoutes: Routes<UserRequest> = {
+  'GET /groups': ({ state, user }) => {
+    const owners = state.users.filter(({ group }) => group.members.includes(user));
+    return replyJson({ own: buildOwnGroup(user), joined: owners.map(buildJoinedGroup) });
+  },
+
+  'POST /groups/join': ({ state, user, body }) => {
+    const { code } = parseInput(joinRequestSchema, body);
+    const wrongCodeLimit = getRateLimit(state, 'wrongJoinCodes', user.id);
+    wrongCodeLimit.assertAvailable();
+
+    const owner = state.users.find(({ group }) => group.joinCode === code);
+    if (!owner) {
+      wrongCodeLimit.consume();
+      throw new ApiError('join_code_unknown');
+    }
+    if (owner === user) throw new ApiError('own_group');
+    if (!owner.group.members.includes(user)) {
+      if (owner.group.members.length >= GROUP_MAX_MEMBERS) throw new ApiError('group_full');
+      owner.group.members.push(user);
+      refreshSnapshots(state, user);
+    }
+    return replyJson(buildJoinedGroup(owner));
+  },
+
+  'POST /groups/:id/code': (request) => {
+    const owner = getGroupOwner(request);
+    if (owner !== request.user) throw new ApiError('forbidden');
+    owner.group.joinCode = generateJoinCode();
+    return replyJson(buildOwnGroup(owner));
+  },
+
+  'DELETE /groups/:id/members/:id': (request) => {
+    const { state, user, pathIds } = request;
+    const [, memberId] = pathIds;
+    const owner = getGroupOwner(request);
+    if (user !== owner && user.id !== memberId) throw new ApiError('forbidden');
+
+    const member = owner.group.members.find(({ id }) => id === memberId);
+    if (member) {
+      owner.group.members = owner.group.members.filter((other) => other !== member);
+      refreshSnapshots(state, member);
+    }
+    return replyNoContent();
+  },
+};
