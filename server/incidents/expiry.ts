@@ -1,0 +1,46 @@
+import { and, eq, lte } from 'drizzle-orm';
+
+import type { Context } from '../context';
+import { runTransaction, type Transaction } from '../db/transaction';
+import { startPeriodicTask } from '../lib/timers';
+import { endIncident } from './end-incident';
+import { isIncidentActive } from './status';
+import { type Incident, incidents } from './tables';
+
+const EXPIRY_INTERVAL_MS = 5000;
+const EXPIRY_BATCH_SIZE = 100;
+
+/** Locks and returns the reporter's active incidents, after recording the end of expired ones. */
+export async function lockActiveIncidents(transaction: Transaction, reporterId: string): Promise<Incident[]> {
+  const candidates = await transaction.database
+    .select()
+    .from(incidents)
+    .where(and(eq(incidents.reporterId, reporterId), eq(incidents.status, 'active')))
+    .for('no key update');
+  const activeIncidents: Incident[] = [];
+  for (const incident of candidates) {
+    if (isIncidentActive(incident, transaction.clock.now())) activeIncidents.push(incident);
+    else await endIncident(transaction, incident, 'expired');
+  }
+  return activeIncidents;
+}
+
+async function endExpiredIncidents(transaction: Transaction): Promise<void> {
+  const { database, clock } = transaction;
+  const expiredIncidents = await database
+    .select()
+    .from(incidents)
+    .where(and(eq(incidents.status, 'active'), lte(incidents.expiresAt, new Date(clock.now()))))
+    .limit(EXPIRY_BATCH_SIZE)
+    .for('no key update', { skipLocked: true });
+  for (const incident of expiredIncidents) await endIncident(transaction, incident, 'expired');
+}
+
+/** No response depends on this task. It erases notes and emits `ended`. Returns its stop function. */
+export function startExpiryTask(context: Context): () => Promise<void> {
+  return startPeriodicTask({
+    intervalMs: EXPIRY_INTERVAL_MS,
+    run: () => runTransaction(context, endExpiredIncidents),
+    onError: (error) => context.logger.warn({ err: error }, 'Expiry task failed'),
+  });
+}
