@@ -14,8 +14,5 @@ export const aeds = pgTable(
     openingHours: text('opening_hours'),
     importedAt: timestamp('imported_at', { withTimezone: true }).notNull(),
   },
-  (table) => [
-    index('aeds_source_index').on(table.source),
-    index('aeds_position_index').using('gist', sql`point(${table.lon}, ${table.lat})`),
-  ],
+  (table) => [index('aeds_position_index').using('gist', sql`point(${table.lon}, ${table.lat})`)],
 );
