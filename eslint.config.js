@@ -108,7 +108,7 @@ module.exports = defineConfig(
   },
   {
     files: ['src/**/*.{ts,tsx}'],
-    ignores: [...TEST_FILES, 'src/services/device/**'],
+    ignores: [...TEST_FILES, 'src/services/device/**', 'src/lib/theme/**'],
     rules: {
       'no-console': 'error',
       '@typescript-eslint/no-restricted-imports': [

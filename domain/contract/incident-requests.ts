@@ -14,7 +14,7 @@ export const newIncidentSchema = z.object({
   lat: latitudeSchema,
   lon: longitudeSchema,
   accuracyM: z.number().min(0).max(ACCURACY_MAX_M).nullable(),
-  /** The country whose number the phone dialled. */
+  /** Picks the call and text numbers, not the audience. */
   country: countrySchema.nullable(),
   /** Time from the hold to this upload attempt. */
   delayMs: z.number().min(0).max(UPLOAD_MAX_DELAY_MS).overwrite(Math.round).default(0),

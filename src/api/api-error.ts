@@ -1,0 +1,29 @@
+import { type ErrorBody, errorBodySchema } from '@nearhand/domain/contract/errors';
+
+/** A request that failed. `status` is null when no response arrived. */
+export class ApiError extends Error {
+  readonly status: number | null;
+  readonly code: string;
+
+  constructor(status: number | null, { code, message }: ErrorBody) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+  }
+}
+
+export function createUnreachableError(): ApiError {
+  return new ApiError(null, { code: 'unreachable', message: 'No response from the server.' });
+}
+
+/** A body that is not in the server's error format came from a proxy or a captive portal. */
+export function createResponseError(status: number, body: unknown): ApiError {
+  const parsedBody = errorBodySchema.safeParse(body);
+  return parsedBody.success ? new ApiError(status, parsedBody.data) : createUnreachableError();
+}
+
+/** Whether the server rejected the request with a 4xx status, so that a retry cannot succeed. */
+export function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status !== null && error.status < 500;
+}

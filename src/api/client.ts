@@ -1,0 +1,81 @@
+import { SECOND_MS } from '@nearhand/domain/duration';
+import axios, { type AxiosResponse } from 'axios';
+import type { z } from 'zod';
+
+import { type Clock, resolveWithin } from '@/lib/clock';
+import type { Network } from '@/services/network';
+
+import { createResponseError, createUnreachableError } from './api-error';
+
+export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+
+export interface Credentials {
+  /** Rejects while the keychain is locked. */
+  getToken(): Promise<string | null>;
+  /** Reports that the server answered 401 to `token`. */
+  reportRejectedToken(token: string | null): void;
+}
+
+export interface ApiDependencies {
+  clock: Clock;
+  credentials: Credentials;
+  network: Network;
+}
+
+interface ApiRequest<Result> {
+  method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
+  path: string;
+  body?: object;
+  /** Validates the response body. Omit it to ignore the body. */
+  schema?: z.ZodType<Result>;
+  /** Sends no token. */
+  isPublic?: boolean;
+}
+
+/** Rejects only with an `ApiError`. */
+export type SendRequest = <Result = void>(request: ApiRequest<Result>) => Promise<Result>;
+
+export function buildAuthorizationHeader(token: string | null): Record<string, string> {
+  return token === null ? {} : { Authorization: `Bearer ${token}` };
+}
+
+export function createClient({ clock, credentials, network }: ApiDependencies): SendRequest {
+  const http = axios.create({
+    baseURL: network.apiUrl,
+    adapter: 'fetch',
+    // @ts-expect-error axios documents null for a custom fetch, but its types omit it.
+    env: { fetch: network.fetch, Request: null, Response: null },
+    validateStatus: null,
+  });
+
+  async function fetchResponse(
+    { method, path, body, isPublic = false }: ApiRequest<unknown>,
+    signal: AbortSignal,
+  ): Promise<AxiosResponse<unknown>> {
+    const token = isPublic ? null : await credentials.getToken();
+    const headers = buildAuthorizationHeader(token);
+    const response = await http.request({ method, url: path, data: body, headers, signal });
+    if (response.status === 401 && !isPublic) credentials.reportRejectedToken(token);
+    return response;
+  }
+
+  return async <Result>(request: ApiRequest<Result>) => {
+    const abortController = new AbortController();
+    const response = await resolveWithin(fetchResponse(request, abortController.signal), {
+      clock,
+      timeoutMs: REQUEST_TIMEOUT_MS,
+      fallback: null,
+    }).catch(() => null);
+
+    if (response === null) {
+      abortController.abort();
+      throw createUnreachableError();
+    }
+    if (response.status >= 300) throw createResponseError(response.status, response.data);
+    if (request.schema === undefined) return undefined as Result;
+
+    const parsedBody = request.schema.safeParse(response.data);
+    if (!parsedBody.success) throw createUnreachableError();
+    return parsedBody.data;
+  };
+}

@@ -1,0 +1,36 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { runSafely } from '@/services/logger';
+import type { Services } from '@/services/services';
+
+import type { ConnectionStore } from './connection';
+import type { SessionStore } from './session';
+
+export interface PushRegistrationStore {
+  /** `endpoint` is this device's. Pushes reach it only while it equals the profile's. */
+  state: StoreApi<{ endpoint: string | null }>;
+}
+
+/** Registers every user, since test alarms and news of an acceptance need no responder switch. */
+export function createPushRegistrationStore(
+  { logger, pushGateway }: Services,
+  { connection, session }: { connection: ConnectionStore; session: SessionStore },
+): PushRegistrationStore {
+  const state = createStore<{ endpoint: string | null }>(() => ({ endpoint: null }));
+
+  async function registerDevice(): Promise<void> {
+    if (pushGateway === null) return;
+    const endpoint = await pushGateway.register();
+    state.setState({ endpoint });
+    const profile = session.getProfile();
+    if (profile !== null && profile.pushEndpoint !== endpoint) {
+      await session.updateProfile({ pushEndpoint: endpoint });
+    }
+  }
+
+  // A snapshot proves that the session is valid and the server is reachable.
+  connection.onServerEvent((event) => {
+    if (event.kind === 'snapshot') void runSafely(logger, 'push_register_failed', registerDevice);
+  });
+  return { state };
+}
