@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/notice';
+import { usePermissionRemedy } from '@/hooks/use-permission-remedy';
+import type { PermissionProblem } from '@/stores/permission-problems';
+
+/** Says what a missing permission costs, and offers the way to grant it. */
+export function PermissionNotice({ problem }: { problem: PermissionProblem }): ReactElement {
+  const { t } = useTranslation();
+  const remedy = usePermissionRemedy(problem);
+  const impact = t(`permissions.${problem.name}.impact`);
+  return (
+    <Notice
+      title={t(`permissions.${problem.name}.title`)}
+      message={remedy ? impact : `${impact} ${t('permissions.browserHint')}`}
+      action={remedy}
+    />
+  );
+}

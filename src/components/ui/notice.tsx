@@ -1,0 +1,61 @@
+import type { LucideIcon } from 'lucide-react-native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useTheme } from '@/hooks/use-theme';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { type Tone, TONES } from './tones';
+import { Touchable } from './touchable';
+
+export interface NoticeProps {
+  title?: string;
+  message?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: { label: string; onPress: () => void };
+}
+
+/** An inline message that screen readers announce. Failures use the default tone. */
+export function Notice({
+  title,
+  message,
+  tone = 'warning',
+  icon = TriangleAlert,
+  action,
+}: NoticeProps): ReactElement {
+  const { background, content } = TONES[tone];
+  useAnnouncement([title, message].filter(Boolean).join('. '));
+  return (
+    <View
+      className="flex-row gap-3 rounded-xl p-3"
+      style={{ backgroundColor: useTheme().colors[background] }}
+    >
+      <Icon as={icon} color={content} size={title ? 22 : 20} />
+      <View className="flex-1">
+        <View role="alert" aria-live="polite">
+          {title ? (
+            <Text variant="label" color={content}>
+              {title}
+            </Text>
+          ) : null}
+          {message ? (
+            <Text variant="caption" color={content}>
+              {message}
+            </Text>
+          ) : null}
+        </View>
+        {action ? (
+          <Touchable onPress={action.onPress} className="-mb-3 min-h-12 justify-center rounded-md">
+            <Text variant="label" color={content} className="underline">
+              {action.label}
+            </Text>
+          </Touchable>
+        ) : null}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+export interface ScreenHeaderProps {
+  title?: string;
+  /** Adds a back button. */
+  onBack?: () => void;
+  /** Stands at the header's trailing edge. */
+  headerAction?: ReactNode;
+}
+
+export function ScreenHeader({ title, onBack, headerAction }: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="min-h-14 w-full max-w-column flex-row items-center gap-1 self-center px-4">
+      {onBack ? (
+        <View className="-ms-3">
+          <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} isDirectional />
+        </View>
+      ) : null}
+      <View className="flex-1 py-1">
+        {title ? (
+          <Text variant={onBack ? 'heading' : 'title'} headingLevel={1}>
+            {title}
+          </Text>
+        ) : null}
+      </View>
+      {headerAction}
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+
+/** Room below a focused field for its error message. */
+const FOCUSED_FIELD_MARGIN = 64;
+
+export interface ScreenProps extends ScreenHeaderProps {
+  /** Spans the full width, above the header. */
+  banner?: ReactNode;
+  /** Stays at the bottom and above the keyboard. Holds the main action. */
+  footer?: ReactNode;
+  /** `scroll`: a padded, centred column. `fill`: the children fill the space and scroll themselves. */
+  layout?: 'scroll' | 'fill';
+  /** The tab bar already clears the home indicator. */
+  isAboveTabBar?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  banner,
+  footer,
+  layout = 'scroll',
+  isAboveTabBar = false,
+  children,
+  ...header
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = isAboveTabBar ? 0 : insets.bottom;
+  const paddingHorizontal = Math.max(insets.left, insets.right);
+
+  return (
+    <View
+      role="main"
+      className="flex-1 bg-page"
+      style={{ paddingTop: insets.top, paddingBottom, paddingHorizontal }}
+    >
+      {banner}
+      {header.title || header.onBack || header.headerAction ? <ScreenHeader {...header} /> : null}
+      {layout === 'scroll' ? (
+        <KeyboardAwareScrollView
+          // Focusable, so that a keyboard can scroll a screen that holds only text.
+          tabIndex={0}
+          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ flexGrow: 1 }}
+        >
+          <View className="w-full max-w-column grow gap-3 self-center px-4 pb-4 pt-1">
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
+      ) : (
+        <View className="flex-1">{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: paddingBottom }}>
+          <View
+            className="w-full max-w-column gap-2 self-center bg-page px-4 py-3"
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { describeError } from '@/lib/i18n/describe-error';
+
+import { Button } from './button';
+import { IconCircle } from './icon-circle';
+import { Spinner } from './spinner';
+import { Text } from './text';
+import type { Tone } from './tones';
+
+interface StateViewProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Stands in for content that is empty, ended or unavailable. */
+export function StateView({ icon, tone, title, message, action }: StateViewProps): ReactElement {
+  return (
+    <View className="grow items-center justify-center gap-4 px-4 py-6">
+      <IconCircle icon={icon} tone={tone} size={88} />
+      <View aria-live="polite" className="max-w-96 gap-2">
+        <Text variant="title" align="center" headingLevel={2}>
+          {title}
+        </Text>
+        <Text color="muted" align="center">
+          {message}
+        </Text>
+      </View>
+      {action ? <Button {...action} /> : null}
+    </View>
+  );
+}
+
+export function LoadingView(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="status" className="grow items-center justify-center gap-3 p-8">
+      <Spinner size="large" />
+      <Text color="muted">{t('common.loading')}</Text>
+    </View>
+  );
+}
+
+interface FailureViewProps {
+  title: string;
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function FailureView({ title, error, onRetry }: FailureViewProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <StateView
+      icon={CloudOff}
+      tone="warning"
+      title={title}
+      message={describeError(t, error)}
+      action={{ label: t('common.tryAgain'), onPress: onRetry }}
+    />
+  );
+}

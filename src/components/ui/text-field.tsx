@@ -1,0 +1,66 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
+import { type ReactElement, type Ref, useId } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { useTheme } from '@/hooks/use-theme';
+
+import { FieldError } from './field-error';
+import { MAX_FONT_SCALE, Text, useFont } from './text';
+
+const inputStyle = tva({
+  base: 'min-h-14 rounded-xl border border-control bg-card px-4 py-3 text-[1.125rem] text-content focus:border-primary web:outline-primary web:focus:outline web:focus:outline-1',
+  variants: {
+    isInvalid: { true: 'border-warningContent' },
+    isMultiline: { true: 'min-h-28' },
+  },
+});
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  hint?: string;
+  errorMessage?: string;
+  /** For addresses, phone numbers and codes, which run left to right in every language. */
+  isLeftToRight?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  errorMessage,
+  isLeftToRight = false,
+  ...props
+}: TextFieldProps): ReactElement {
+  const { colors, colorScheme, direction } = useTheme();
+  const font = useFont('regular');
+  const descriptionId = useId();
+  const isInvalid = errorMessage !== undefined;
+  const writingDirection = isLeftToRight ? 'ltr' : direction;
+
+  return (
+    <View className="gap-2">
+      <Text variant="label">{label}</Text>
+      <TextInput
+        aria-label={label}
+        aria-invalid={isInvalid}
+        aria-describedby={isInvalid || hint ? descriptionId : undefined}
+        keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.muted}
+        textAlignVertical={props.multiline ? 'top' : 'center'}
+        className={inputStyle({ isInvalid, isMultiline: props.multiline })}
+        style={[
+          font,
+          { writingDirection, textAlign: writingDirection === 'rtl' ? 'right' : 'left' },
+        ]}
+        {...props}
+      />
+      {isInvalid ? <FieldError id={descriptionId} message={errorMessage} /> : null}
+      {hint && !isInvalid ? (
+        <Text id={descriptionId} variant="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
