@@ -1,0 +1,3 @@
+export function QuietHoursRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ResponderBanner(): null {
+  return null;
+}

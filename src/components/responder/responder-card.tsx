@@ -1,0 +1,3 @@
+export function ResponderCard(): null {
+  return null;
+}
