@@ -26,15 +26,15 @@ function deleteAccount(state: State, user: StoredUser): void {
 
 export const accountRoutes: Routes<UserRequest> = {
   'POST /auth/sign-out': ({ state, user, token }) => {
-    user.pushEndpoint = null;
+    if (user.pushSessionToken === token) user.pushEndpoint = null;
     revokeSession(state, token);
     return replyNoContent();
   },
 
   'GET /me': ({ state, user }) => replyJson(buildProfile(state, user)),
 
-  'PATCH /me': ({ state, user, body }) => {
-    updateProfile(state, user, parseInput(profilePatchSchema, body));
+  'PATCH /me': ({ state, user, token, body }) => {
+    updateProfile({ state, user, token }, parseInput(profilePatchSchema, body));
     return replyJson(buildProfile(state, user));
   },
 

@@ -1,6 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import type { Session } from '@nearhand/domain/contract/auth';
 import type { Profile } from '@nearhand/domain/contract/profile';
 import type { ProfilePatch } from '@nearhand/domain/contract/profile-patch';
 import {
@@ -11,7 +10,7 @@ import {
 } from '@nearhand/domain/limits';
 
 import { refreshSnapshots } from './events';
-import { ApiError } from './routing';
+import { ApiError, type UserRequest } from './routing';
 import { type State, type StoredUser, toTimestamp } from './state';
 
 export function generateJoinCode(): string {
@@ -33,6 +32,7 @@ export function findOrCreateUser(state: State, email: string): StoredUser {
     testNumber: null,
     countryOverride: null,
     pushEndpoint: null,
+    pushSessionToken: null,
     createdAt: toTimestamp(state.clock.now()),
     group: { id: randomUUID(), joinCode: generateJoinCode(), members: [] },
   };
@@ -40,26 +40,32 @@ export function findOrCreateUser(state: State, email: string): StoredUser {
   return user;
 }
 
-export function buildProfile(state: State, { group, ...fields }: StoredUser): Profile {
+export function buildProfile(state: State, user: StoredUser): Profile {
+  const { group, pushSessionToken, ...fields } = user;
   const isSuspended = state.suspendedEmails.has(fields.email);
   return { ...fields, isSuspended, gateways: state.gateways };
 }
 
-export function updateProfile(state: State, user: StoredUser, patch: ProfilePatch): void {
-  const previousCountry = user.responderCountry;
-  // A push endpoint belongs to one account at a time.
-  const previousOwner = state.users.find(({ pushEndpoint }) => pushEndpoint === patch.pushEndpoint);
-  if (previousOwner) previousOwner.pushEndpoint = null;
-
+export function updateProfile(
+  { state, user, token }: Pick<UserRequest, 'state' | 'user' | 'token'>,
+  patch: ProfilePatch,
+): void {
+  if (patch.pushEndpoint) {
+    // A push endpoint belongs to one account at a time.
+    const previousOwner = state.users.find((other) => other.pushEndpoint === patch.pushEndpoint);
+    if (previousOwner) previousOwner.pushEndpoint = null;
+    user.pushSessionToken = token;
+  }
   Object.assign(user, patch);
-  if (!user.isResponder) user.responderCountry = null;
-  if (user.responderCountry !== previousCountry) refreshSnapshots(state, user);
+  if (patch.isResponder === false) user.responderCountry = null;
+  if ('isResponder' in patch || 'responderCountry' in patch) refreshSnapshots(state, user);
 }
 
-export function createSession(state: State, user: StoredUser): Session {
+/** Returns the bearer token. */
+export function createSession(state: State, user: StoredUser): string {
   const token = randomUUID();
   state.sessionsByToken.set(token, { user, lastUsedAt: state.clock.now() });
-  return { token, profile: buildProfile(state, user) };
+  return token;
 }
 
 export function authenticate(state: State, token: string): StoredUser {

@@ -2,7 +2,7 @@ import type { ComposerResult, SmsStatus } from '@nearhand/domain/contract/status
 import { buildCoordinatesMessage } from '@nearhand/domain/coordinates-message';
 import { findEmergencyNumber } from '@nearhand/domain/emergency-numbers';
 
-import { announceChange } from './incident-lifecycle';
+import { announceChangeToReporter } from './incident-lifecycle';
 import { getRateLimit } from './rate-limits';
 import type { State, StoredIncident } from './state';
 
@@ -24,13 +24,14 @@ function sendThroughGateway(state: State, incident: StoredIncident, to: string):
     state.texts.push({ to, text });
     incident.smsStatus = 'sent';
   }
-  announceChange(state, incident);
+  announceChangeToReporter(state, incident);
 }
 
 /** Chooses the route. A gateway text is sent in a microtask, after the response has been built. */
 export function dispatchCoordinatesText(state: State, incident: StoredIncident): void {
   const recipient = findRecipient(incident);
   const testTextLimit = getRateLimit(state, 'testGatewayTexts', incident.reporter.id);
+  incident.smsStatus = 'pending';
   if (recipient === null) {
     incident.smsRoute = 'none';
   } else if (!state.gateways.sms || (incident.isTest && testTextLimit.isExhausted())) {
@@ -38,12 +39,12 @@ export function dispatchCoordinatesText(state: State, incident: StoredIncident):
   } else {
     if (incident.isTest) testTextLimit.consume();
     incident.smsRoute = 'gateway';
-    incident.smsStatus = 'pending';
     void Promise.resolve().then(() => sendThroughGateway(state, incident, recipient));
   }
 }
 
 export function recordComposerResult(incident: StoredIncident, result: ComposerResult): void {
+  if (incident.smsStatus === 'sent' && result !== 'sent') return;
   incident.smsRoute = 'composer';
   incident.smsStatus = STATUS_BY_COMPOSER_RESULT[result];
 }

@@ -3,7 +3,13 @@ import type { Profile } from '@nearhand/domain/contract/profile';
 import type { ProfilePatch } from '@nearhand/domain/contract/profile-patch';
 import type { Coordinates } from '@nearhand/domain/geo';
 
-import { createSession, findOrCreateUser, revokeSession, updateProfile } from './accounts';
+import {
+  buildProfile,
+  createSession,
+  findOrCreateUser,
+  revokeSession,
+  updateProfile,
+} from './accounts';
 import { handleRequest } from './handle-request';
 import { createJsonClient, type Fetch, type SendRequest } from './json-client';
 import { createState, type SentPush, type ServerClock, type State, toTimestamp } from './state';
@@ -57,8 +63,9 @@ export function createFakeServer({
     createUser({ email, ...patch }: ProfilePatch & { email?: string } = {}): FakeUser {
       const address = emailSchema.parse(email ?? `user-${++createdUserCount}@example.org`);
       const user = findOrCreateUser(state, address);
-      updateProfile(state, user, patch);
-      const { token, profile } = createSession(state, user);
+      const token = createSession(state, user);
+      updateProfile({ state, user, token }, patch);
+      const profile = buildProfile(state, user);
       return { token, profile, request: createJsonClient(fetch, BASE_URL, token) };
     },
 

@@ -7,6 +7,8 @@ import { GROUP_MAX_MEMBERS } from '@nearhand/domain/limits';
 
 import { generateJoinCode } from './accounts';
 import { refreshSnapshots } from './events';
+import { withdrawAcceptance } from './incident-lifecycle';
+import { findActiveAcceptance } from './incident-rules';
 import { getRateLimit } from './rate-limits';
 import {
   ApiError,
@@ -25,13 +27,6 @@ function buildOwnGroup({ group }: StoredUser): OwnGroup {
 
 function buildJoinedGroup(owner: StoredUser): JoinedGroup {
   return { id: owner.group.id, ownerFirstName: owner.firstName };
-}
-
-/** The owner of the group in the path, which only the owner and the members may know of. */
-function getGroupOwner({ state, user, pathIds: [groupId] }: UserRequest): StoredUser {
-  const owner = state.users.find(({ group }) => group.id === groupId);
-  if (owner === user || owner?.group.members.includes(user)) return owner;
-  throw new ApiError('not_found');
 }
 
 export const groupRoutes: Routes<UserRequest> = {
@@ -59,24 +54,23 @@ export const groupRoutes: Routes<UserRequest> = {
     return replyJson(buildJoinedGroup(owner));
   },
 
-  'POST /groups/:id/code': (request) => {
-    const owner = getGroupOwner(request);
-    if (owner !== request.user) throw new ApiError('forbidden');
-    owner.group.joinCode = generateJoinCode();
-    return replyJson(buildOwnGroup(owner));
+  'POST /groups/:id/code': ({ user, pathIds: [groupId] }) => {
+    if (user.group.id !== groupId) throw new ApiError('not_found');
+    user.group.joinCode = generateJoinCode();
+    return replyJson(buildOwnGroup(user));
   },
 
-  'DELETE /groups/:id/members/:id': (request) => {
-    const { state, user, pathIds } = request;
-    const [, memberId] = pathIds;
-    const owner = getGroupOwner(request);
-    if (user !== owner && user.id !== memberId) throw new ApiError('forbidden');
+  'DELETE /groups/:id/members/:id': ({ state, user, pathIds: [groupId, memberId] }) => {
+    const owner = state.users.find(({ group }) => group.id === groupId);
+    const member = owner?.group.members.find(({ id }) => id === memberId);
+    if (!owner || !member || ![owner, member].includes(user)) throw new ApiError('not_found');
 
-    const member = owner.group.members.find(({ id }) => id === memberId);
-    if (member) {
-      owner.group.members = owner.group.members.filter((other) => other !== member);
-      refreshSnapshots(state, member);
+    owner.group.members = owner.group.members.filter((other) => other !== member);
+    const acceptance = findActiveAcceptance(state, member);
+    if (acceptance?.incident.isTest && acceptance.incident.reporter === owner) {
+      withdrawAcceptance(state, acceptance);
     }
+    refreshSnapshots(state, member);
     return replyNoContent();
   },
 };

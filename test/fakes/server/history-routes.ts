@@ -2,14 +2,13 @@ import type { HistoryEntry } from '@nearhand/domain/contract/history';
 import { INCIDENT_RETENTION_MS } from '@nearhand/domain/limits';
 
 import { deleteIncident } from './incident-lifecycle';
-import { findResponse, getIncidentStatus, isActive, listAcceptances } from './incident-rules';
+import { findResponse, isActive, listAcceptances, listRetainedIncidents } from './incident-rules';
 import { ApiError, replyJson, replyNoContent, type Routes, type UserRequest } from './routing';
 import { type State, type StoredIncident, type StoredUser, toTimestamp } from './state';
 
 /** The retained incidents that `user` reported or answered, newest first. */
 function listHistoryIncidents(state: State, user: StoredUser): StoredIncident[] {
-  return state.incidents
-    .filter(({ createdAt }) => state.clock.now() < createdAt + INCIDENT_RETENTION_MS)
+  return listRetainedIncidents(state)
     .filter((incident) => incident.reporter === user || findResponse(state, incident, user))
     .reverse();
 }
@@ -20,7 +19,7 @@ function buildEntry(state: State, incident: StoredIncident, user: StoredUser): H
     id: incident.id,
     role: response ? 'responder' : 'reporter',
     isTest: incident.isTest,
-    status: getIncidentStatus(state, incident),
+    status: incident.status,
     responseStatus: response?.status ?? null,
     acceptedCount: response ? null : listAcceptances(state, incident).length,
     createdAt: toTimestamp(incident.createdAt),
@@ -37,7 +36,7 @@ export const historyRoutes: Routes<UserRequest> = {
   'DELETE /history/:id': ({ state, user, pathIds: [incidentId] }) => {
     const incident = listHistoryIncidents(state, user).find(({ id }) => id === incidentId);
     if (!incident) throw new ApiError('not_found');
-    if (isActive(state, incident)) throw new ApiError('incident_active');
+    if (isActive(incident)) throw new ApiError('incident_active');
 
     const response = findResponse(state, incident, user);
     if (response) state.responses = state.responses.filter((other) => other !== response);

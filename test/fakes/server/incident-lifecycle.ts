@@ -1,6 +1,8 @@
+import type { EndedStatus } from '@nearhand/domain/contract/statuses';
+
 import { sendPushes, sendToStreams } from './events';
 import { isActive, listAcceptances, listAudience } from './incident-rules';
-import type { State, StoredIncident, StoredUser } from './state';
+import type { State, StoredIncident, StoredResponse, StoredUser } from './state';
 import { buildAlertData } from './views';
 
 function listAcceptors(state: State, incident: StoredIncident): StoredUser[] {
@@ -20,20 +22,32 @@ export function announceChange(state: State, incident: StoredIncident): void {
   sendToStreams(state, recipients, { kind: 'changed', incidentId: incident.id });
 }
 
-/** Does nothing if `incident` has already ended. */
-export function endIncident(
-  state: State,
-  incident: StoredIncident,
-  status: 'cancelled' | 'closed',
-): void {
-  if (!isActive(state, incident)) return;
-  incident.status = status;
-  incident.note = null;
+export function announceChangeToReporter(state: State, incident: StoredIncident): void {
+  sendToStreams(state, [incident.reporter], { kind: 'changed', incidentId: incident.id });
+}
 
-  const recipients = [...listAudience(state, incident), ...listAcceptors(state, incident)];
+/** Does nothing if the incident has ended. */
+export function withdrawAcceptance(state: State, acceptance: StoredResponse): void {
+  if (!isActive(acceptance.incident)) return;
+  acceptance.status = 'withdrawn';
+  acceptance.position = null;
+  announceChange(state, acceptance.incident);
+}
+
+/** Does nothing if `incident` has already ended. */
+export function endIncident(state: State, incident: StoredIncident, status: EndedStatus): void {
+  if (!isActive(incident)) return;
+  incident.status = status;
+  incident.endedAt = state.clock.now();
+  incident.note = null;
+  for (const acceptance of listAcceptances(state, incident)) acceptance.position = null;
+
+  const acceptors = listAcceptors(state, incident);
+  const recipients = [...listAudience(state, incident), ...acceptors];
   const payload = { kind: 'ended', incidentId: incident.id, status } as const;
-  sendToStreams(state, [incident.reporter, ...recipients], payload);
-  sendPushes(state, recipients, payload);
+  sendToStreams(state, recipients, payload);
+  announceChange(state, incident);
+  sendPushes(state, status === 'expired' ? acceptors : recipients, payload);
 }
 
 export function deleteIncident(state: State, incident: StoredIncident): void {

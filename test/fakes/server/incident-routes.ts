@@ -6,6 +6,7 @@ import {
 } from '@nearhand/domain/contract/incident-requests';
 import { countriesNear } from '@nearhand/domain/country';
 import { getAmbulanceNumber } from '@nearhand/domain/emergency-numbers';
+import { INCIDENT_TTL_MS } from '@nearhand/domain/limits';
 
 import { dispatchCoordinatesText, recordComposerResult } from './coordinates-text';
 import { announceChange, announceIncident, endIncident } from './incident-lifecycle';
@@ -49,15 +50,18 @@ function storeIncident(state: State, reporter: StoredUser, input: NewIncident): 
     smsRoute: 'none',
     smsStatus: 'pending',
     note: null,
-    status: state.earlyEnds.get(`${reporter.id}/${input.id}`) ?? 'active',
+    status: 'active',
     createdAt: state.clock.now(),
+    endedAt: null,
   };
   state.incidents.push(incident);
+  state.clock.setTimer(INCIDENT_TTL_MS, () => endIncident(state, incident, 'expired'));
   return incident;
 }
 
 function handleCreate({ state, user, body }: UserRequest): Response {
   const input = parseInput(newIncidentSchema, body);
+  if (state.tombstones.has(`${user.id}/${input.id}`)) throw new ApiError('incident_ended');
   const activeIncidents = listActiveIncidents(state, user);
   const existing =
     findIncident(state, input.id) ?? activeIncidents.find(({ isTest }) => isTest === input.isTest);
@@ -65,19 +69,17 @@ function handleCreate({ state, user, body }: UserRequest): Response {
   if (existing) return replyJson(buildReporterView(state, existing));
 
   const incident = storeIncident(state, user, input);
-  if (isActive(state, incident)) {
-    const runningTest = activeIncidents.find(({ isTest }) => isTest);
-    if (runningTest) endIncident(state, runningTest, 'cancelled');
-    announceIncident(state, incident);
-    dispatchCoordinatesText(state, incident);
-  }
+  const runningTest = activeIncidents.find(({ isTest }) => isTest);
+  if (runningTest) endIncident(state, runningTest, 'cancelled');
+  announceIncident(state, incident);
+  dispatchCoordinatesText(state, incident);
   return replyJson(buildReporterView(state, incident), 201);
 }
 
 function handleEnd(request: UserRequest, status: 'cancelled' | 'closed'): Response {
   const { state, user, pathIds } = request;
   const [incidentId] = pathIds;
-  if (!findIncident(state, incidentId)) state.earlyEnds.set(`${user.id}/${incidentId}`, status);
+  if (!findIncident(state, incidentId)) state.tombstones.add(`${user.id}/${incidentId}`);
 
   const incident = getOwnIncident(request);
   endIncident(state, incident, status);
@@ -101,7 +103,7 @@ export const incidentRoutes: Routes<UserRequest> = {
     const { state, body } = request;
     const { note } = parseInput(notePatchSchema, body);
     const incident = getOwnIncident(request);
-    if (!isActive(state, incident)) throw new ApiError('incident_ended');
+    if (!isActive(incident)) throw new ApiError('incident_ended');
     incident.note = note || null;
     announceChange(state, incident);
     return replyJson(buildReporterView(state, incident));
@@ -111,11 +113,9 @@ export const incidentRoutes: Routes<UserRequest> = {
     const { state, body } = request;
     const { result } = parseInput(messageRequestSchema, body ?? {});
     const incident = getOwnIncident(request);
-    if (result === undefined && !isActive(state, incident)) throw new ApiError('incident_ended');
-    if (incident.smsStatus !== 'sent') {
-      if (result === undefined) dispatchCoordinatesText(state, incident);
-      else recordComposerResult(incident, result);
-    }
+    if (result !== undefined) recordComposerResult(incident, result);
+    else if (!isActive(incident)) throw new ApiError('incident_ended');
+    else if (incident.smsStatus !== 'sent') dispatchCoordinatesText(state, incident);
     return replyJson(buildReporterView(state, incident));
   },
 };

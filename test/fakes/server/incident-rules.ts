@@ -1,27 +1,27 @@
-import type { IncidentStatus } from '@nearhand/domain/contract/statuses';
-import { INCIDENT_TTL_MS, OFFER_TTL_MS } from '@nearhand/domain/limits';
+import { INCIDENT_RETENTION_MS, OFFER_TTL_MS } from '@nearhand/domain/limits';
 
 import type { State, StoredIncident, StoredResponse, StoredUser } from './state';
 
-export function getIncidentStatus(state: State, incident: StoredIncident): IncidentStatus {
-  const hasExpired = state.clock.now() >= incident.createdAt + INCIDENT_TTL_MS;
-  return incident.status === 'active' && hasExpired ? 'expired' : incident.status;
+export function isActive(incident: StoredIncident): boolean {
+  return incident.status === 'active';
 }
 
-export function isActive(state: State, incident: StoredIncident): boolean {
-  return getIncidentStatus(state, incident) === 'active';
-}
-
+/** Whether the offers reached their time limit before the incident ended. */
 export function hasOfferExpired(state: State, incident: StoredIncident): boolean {
-  return state.clock.now() >= incident.createdAt + OFFER_TTL_MS;
+  return (incident.endedAt ?? state.clock.now()) >= incident.createdAt + OFFER_TTL_MS;
 }
 
 export function isAcceptance({ status }: StoredResponse): boolean {
   return status === 'accepted' || status === 'arrived';
 }
 
+export function listRetainedIncidents(state: State): StoredIncident[] {
+  const now = state.clock.now();
+  return state.incidents.filter(({ createdAt }) => now < createdAt + INCIDENT_RETENTION_MS);
+}
+
 export function findIncident(state: State, id: string | undefined): StoredIncident | undefined {
-  return state.incidents.find((incident) => incident.id === id);
+  return listRetainedIncidents(state).find((incident) => incident.id === id);
 }
 
 export function findResponse(
@@ -41,13 +41,11 @@ export function listAcceptances(state: State, incident: StoredIncident): StoredR
 export function findActiveAcceptance(state: State, user: StoredUser): StoredResponse | undefined {
   return state.responses
     .filter(isAcceptance)
-    .find(({ responder, incident }) => responder === user && isActive(state, incident));
+    .find(({ responder, incident }) => responder === user && isActive(incident));
 }
 
 export function listActiveIncidents(state: State, reporter: StoredUser): StoredIncident[] {
-  return state.incidents.filter(
-    (incident) => incident.reporter === reporter && isActive(state, incident),
-  );
+  return state.incidents.filter((incident) => incident.reporter === reporter && isActive(incident));
 }
 
 /** The users who are asked, by their current settings and memberships. */
@@ -64,7 +62,7 @@ export function listAudience(state: State, incident: StoredIncident): StoredUser
 export function listOpenOffers(state: State, user: StoredUser): StoredIncident[] {
   return state.incidents.filter(
     (incident) =>
-      isActive(state, incident) &&
+      isActive(incident) &&
       !hasOfferExpired(state, incident) &&
       listAudience(state, incident).includes(user) &&
       !findResponse(state, incident, user),

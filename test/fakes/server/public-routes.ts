@@ -2,7 +2,7 @@ import { codeRequestSchema, verifyRequestSchema } from '@nearhand/domain/contrac
 import { matchLanguage } from '@nearhand/domain/languages';
 import { SIGN_IN_CODE_MAX_ATTEMPTS, SIGN_IN_CODE_TTL_MS } from '@nearhand/domain/limits';
 
-import { createSession, findOrCreateUser } from './accounts';
+import { buildProfile, createSession, findOrCreateUser } from './accounts';
 import { getRateLimit } from './rate-limits';
 import {
   ApiError,
@@ -19,8 +19,8 @@ const FIRST_SIGN_IN_CODE = 482_913;
 export const publicRoutes: Routes<PublicRequest> = {
   'POST /auth/code': ({ state, body }) => {
     const { email, language = '' } = parseInput(codeRequestSchema, body);
-    getRateLimit(state, 'codesPerEmail', email).consume();
     if (state.isMailFailing) throw new ApiError('mail_unavailable');
+    getRateLimit(state, 'codesPerEmail', email).consume();
 
     const code = String(FIRST_SIGN_IN_CODE + state.mails.length);
     state.codesByEmail.set(email, { code, sentAt: state.clock.now(), wrongAttemptCount: 0 });
@@ -41,7 +41,8 @@ export const publicRoutes: Routes<PublicRequest> = {
       throw new ApiError('sign_in_code_wrong');
     }
     state.codesByEmail.delete(email);
-    return replyJson(createSession(state, findOrCreateUser(state, email)));
+    const user = findOrCreateUser(state, email);
+    return replyJson({ token: createSession(state, user), profile: buildProfile(state, user) });
   },
 
   'GET /country': ({ state }) => replyJson({ country: state.ipCountry }),

@@ -1,9 +1,9 @@
 import { respondRequestSchema } from '@nearhand/domain/contract/incident-requests';
-import { computeDistanceM, type Coordinates } from '@nearhand/domain/geo';
+import { computeDistanceM, type Coordinates, roundCoordinates } from '@nearhand/domain/geo';
 import { ACCEPT_MAX_DISTANCE_M } from '@nearhand/domain/limits';
 
 import { sendPushes } from './events';
-import { announceChange } from './incident-lifecycle';
+import { announceChange, announceChangeToReporter, withdrawAcceptance } from './incident-lifecycle';
 import {
   findActiveAcceptance,
   findIncident,
@@ -37,6 +37,7 @@ function getResponse({ state, user, pathIds: [incidentId] }: UserRequest): Store
     responder: user,
     status: 'offered',
     position: null,
+    distanceM: null,
     answeredAt: state.clock.now(),
     acceptedAt: null,
     arrivedAt: null,
@@ -44,21 +45,19 @@ function getResponse({ state, user, pathIds: [incidentId] }: UserRequest): Store
   };
 }
 
+/** Appends `response`, so that `state.responses` stays in order of acceptance. */
 function saveResponse(
   state: State,
   response: StoredResponse,
   changes: Partial<StoredResponse>,
 ): void {
   Object.assign(response, changes);
-  // Moving a new acceptance to the end keeps `state.responses` in order of acceptance.
-  if (changes.status === 'accepted' || !state.responses.includes(response)) {
-    state.responses = [...state.responses.filter((other) => other !== response), response];
-  }
-  announceChange(state, response.incident);
+  state.responses = [...state.responses.filter((other) => other !== response), response];
 }
 
-function assertOfferOpen(state: State, { incident }: StoredResponse): void {
-  if (!isActive(state, incident)) throw new ApiError('incident_ended');
+function assertOfferOpen(state: State, { incident, responder }: StoredResponse): void {
+  if (!listAudience(state, incident).includes(responder)) throw new ApiError('not_found');
+  if (!isActive(incident)) throw new ApiError('incident_ended');
   if (hasOfferExpired(state, incident)) throw new ApiError('offer_expired');
 }
 
@@ -68,7 +67,8 @@ function acceptOffer(state: State, response: StoredResponse, position: Coordinat
   assertOfferOpen(state, response);
   if (!incident.isTest) {
     if (position === null) throw new ApiError('position_required');
-    if (computeDistanceM(incident, position) > ACCEPT_MAX_DISTANCE_M) throw new ApiError('too_far');
+    const distanceToAlertM = computeDistanceM(roundCoordinates(incident), position);
+    if (distanceToAlertM > ACCEPT_MAX_DISTANCE_M) throw new ApiError('too_far');
   }
 
   const otherAcceptance = findActiveAcceptance(state, responder);
@@ -78,7 +78,14 @@ function acceptOffer(state: State, response: StoredResponse, position: Coordinat
   if (!incident.isTest) getRateLimit(state, 'realAccepts', responder.id).consume();
   if (otherAcceptance) withdrawAcceptance(state, otherAcceptance);
 
-  saveResponse(state, response, { status: 'accepted', position, acceptedAt: state.clock.now() });
+  saveResponse(state, response, {
+    status: 'accepted',
+    position,
+    distanceM: position && Math.round(computeDistanceM(incident, position)),
+    acceptedAt: state.clock.now(),
+    arrivedAt: null,
+  });
+  announceChange(state, incident);
   sendPushes(state, [incident.reporter], { kind: 'changed', incidentId: incident.id });
 }
 
@@ -87,23 +94,25 @@ function declineOffer(state: State, response: StoredResponse): void {
   if (response.status !== 'offered') return;
   assertOfferOpen(state, response);
   saveResponse(state, response, { status: 'declined' });
+  if (response.incident.isTest) announceChangeToReporter(state, response.incident);
 }
 
-function withdrawAcceptance(state: State, response: StoredResponse): void {
+function recordWithdrawal(state: State, response: StoredResponse): void {
   if (response.status === 'withdrawn') return;
   if (!isAcceptance(response)) throw new ApiError('not_accepted');
-  if (!isActive(state, response.incident)) throw new ApiError('incident_ended');
-  saveResponse(state, response, { status: 'withdrawn' });
+  withdrawAcceptance(state, response);
 }
 
 function recordArrival(state: State, response: StoredResponse): void {
   if (response.status === 'arrived') return;
   if (!isAcceptance(response)) throw new ApiError('not_accepted');
-  if (!isActive(state, response.incident)) throw new ApiError('incident_ended');
-  saveResponse(state, response, { status: 'arrived', arrivedAt: state.clock.now() });
+  if (!isActive(response.incident)) throw new ApiError('incident_ended');
+  response.status = 'arrived';
+  response.arrivedAt = state.clock.now();
+  announceChange(state, response.incident);
 }
 
-const ACTIONS = { decline: declineOffer, withdraw: withdrawAcceptance, arrived: recordArrival };
+const ACTIONS = { decline: declineOffer, withdraw: recordWithdrawal, arrived: recordArrival };
 
 export const responseRoutes: Routes<UserRequest> = {
   'POST /incidents/:id/respond': (request) => {

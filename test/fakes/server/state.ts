@@ -17,6 +17,8 @@ export interface ServerClock {
 }
 
 export interface StoredUser extends Omit<Profile, 'gateways' | 'isSuspended'> {
+  /** The token of the session that registered `pushEndpoint`. */
+  pushSessionToken: string | null;
   group: { id: string; joinCode: string; members: StoredUser[] };
 }
 
@@ -34,16 +36,18 @@ export interface StoredIncident extends Coordinates {
   smsRoute: SmsRoute;
   smsStatus: SmsStatus;
   note: string | null;
-  /** `expired` is derived from the clock by `getIncidentStatus`. */
-  status: Exclude<IncidentStatus, 'expired'>;
+  status: IncidentStatus;
   createdAt: number;
+  endedAt: number | null;
 }
 
 export interface StoredResponse {
   incident: StoredIncident;
   responder: StoredUser;
   status: ResponseStatus;
+  /** Kept only while the acceptance is active. */
   position: Coordinates | null;
+  distanceM: number | null;
   answeredAt: number;
   acceptedAt: number | null;
   arrivedAt: number | null;
@@ -84,8 +88,8 @@ export function createState(clock: ServerClock, gateways: Profile['gateways']) {
     incidents: [] as StoredIncident[],
     /** In order of acceptance, which `assignTasks` requires. */
     responses: [] as StoredResponse[],
-    /** Ends that arrived before their upload, keyed by `userId/incidentId`. */
-    earlyEnds: new Map<string, 'cancelled' | 'closed'>(),
+    /** Ends that arrived before their upload, as `userId/incidentId`. */
+    tombstones: new Set<string>(),
     aeds: [] as Omit<Aed, 'distanceM'>[],
     rateWindows: new Map<string, { endsAt: number; count: number }>(),
     streams: new Set<OpenStream>(),

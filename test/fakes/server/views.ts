@@ -17,7 +17,6 @@ import { assignTasks, type Task } from '@nearhand/domain/tasks';
 
 import {
   findResponse,
-  getIncidentStatus,
   hasOfferExpired,
   isAcceptance,
   isActive,
@@ -34,25 +33,17 @@ function findNearestAeds(state: State, incident: StoredIncident): Aed[] {
     .slice(0, AED_MAX_COUNT);
 }
 
-function getDistanceM({ incident, position }: StoredResponse): number | null {
-  return position && Math.round(computeDistanceM(incident, position));
-}
-
-function getTask(state: State, response: StoredResponse): Task | null {
-  const acceptors = listAcceptances(state, response.incident).map((acceptance) => ({
-    acceptance,
-    distanceM: getDistanceM(acceptance),
-  }));
-  const hasNearbyAed = findNearestAeds(state, response.incident).length > 0;
-  const assignments = assignTasks(acceptors, hasNearbyAed);
-  return assignments.find(({ acceptance }) => acceptance === response)?.task ?? null;
+function getTask(state: State, { incident, responder }: StoredResponse): Task | null {
+  const hasNearbyAed = findNearestAeds(state, incident).length > 0;
+  const acceptors = assignTasks(listAcceptances(state, incident), hasNearbyAed);
+  return acceptors.find((acceptor) => acceptor.responder === responder)?.task ?? null;
 }
 
 function summarizeResponse(state: State, response: StoredResponse): ResponderSummary {
-  const { incident, responder, status, answeredAt, arrivedAt } = response;
+  const { incident, responder, distanceM, status, answeredAt, arrivedAt } = response;
   return {
     firstName: responder.firstName,
-    distanceM: getDistanceM(response),
+    distanceM,
     status,
     task: getTask(state, response),
     answeredAfterMs: answeredAt - incident.createdAt,
@@ -61,14 +52,17 @@ function summarizeResponse(state: State, response: StoredResponse): ResponderSum
 }
 
 function getUnansweredStatus(state: State, incident: StoredIncident): ResponseStatus {
-  if (incident.status !== 'active') return 'withdrawn';
-  return hasOfferExpired(state, incident) ? 'timedOut' : 'offered';
+  if (hasOfferExpired(state, incident)) return 'timedOut';
+  return isActive(incident) ? 'offered' : 'withdrawn';
 }
 
 function buildDrillReport(state: State, incident: StoredIncident): ResponderSummary[] {
-  const answered = state.responses
-    .filter((response) => response.incident === incident)
-    .map((response) => summarizeResponse(state, response));
+  const refusals = state.responses.filter(
+    (response) => response.incident === incident && !isAcceptance(response),
+  );
+  const answered = [...listAcceptances(state, incident), ...refusals].map((response) =>
+    summarizeResponse(state, response),
+  );
   const unanswered = listAudience(state, incident)
     .filter((member) => !findResponse(state, incident, member))
     .map(({ firstName }) => ({
@@ -92,17 +86,17 @@ export function buildAlertData(incident: StoredIncident): AlertData {
   };
 }
 
-function buildCommonView(state: State, incident: StoredIncident) {
-  const { id, isTest, lat, lon, accuracyM, fixAgeMs, note, createdAt, delayMs } = incident;
+function buildCommonView(incident: StoredIncident) {
+  const { id, isTest, status, lat, lon, accuracyM, fixAgeMs, note, createdAt, delayMs } = incident;
   return {
     id,
     isTest,
-    status: getIncidentStatus(state, incident),
+    status,
     lat,
     lon,
     accuracyM,
     fixAgeMs,
-    note: isActive(state, incident) ? note : null,
+    note,
     createdAt: toTimestamp(createdAt),
     raisedAt: toTimestamp(createdAt - delayMs),
     expiresAt: toTimestamp(createdAt + INCIDENT_TTL_MS),
@@ -113,7 +107,7 @@ export function buildReporterView(state: State, incident: StoredIncident): Repor
   const { country, dialedNumber, smsStatus, smsRoute, askedCount } = incident;
   const acceptances = listAcceptances(state, incident);
   return {
-    ...buildCommonView(state, incident),
+    ...buildCommonView(incident),
     country,
     dialedNumber,
     smsStatus,
@@ -130,13 +124,13 @@ export function buildReporterView(state: State, incident: StoredIncident): Repor
 export function buildAcceptorView(state: State, response: StoredResponse): AcceptorView {
   const { incident, status, hasReportedFalseAlarm } = response;
   const view = {
-    ...buildCommonView(state, incident),
+    ...buildCommonView(incident),
     reporterFirstName: incident.reporter.firstName,
     response: { status, task: getTask(state, response) },
     aeds: findNearestAeds(state, incident),
     hasReportedFalseAlarm,
   };
-  return isActive(state, incident) && isAcceptance(response)
+  return isActive(incident)
     ? view
-    : { ...view, lat: null, lon: null, note: null, reporterFirstName: null, aeds: [] };
+    : { ...view, lat: null, lon: null, accuracyM: null, reporterFirstName: null, aeds: [] };
 }
