@@ -1,1 +1,1 @@
-export { LoadingView as default } from '@/components/ui/state-view';
+export { SignInScreen as default } from '@/components/sign-in/sign-in-screen';

@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Control, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { describeError } from '@/lib/i18n/describe-error';
+
+interface TextFormOptions {
+  schema: z.ZodType<string, string>;
+  /** The field starts with this text, and resets to it whenever it changes. */
+  savedText?: string;
+  /** Receives the normalised text. A rejection becomes the field's error, and the input stays. */
+  onSubmit: (text: string) => unknown;
+}
+
+export interface TextForm {
+  control: Control<{ text: string }>;
+  isDirty: boolean;
+  isSubmitting: boolean;
+  submit: () => void;
+  /** Replaces the input and clears its error. */
+  resetText: (text: string) => void;
+}
+
+/** A form with a single text field. */
+export function useTextForm({ schema, savedText = '', onSubmit }: TextFormOptions): TextForm {
+  const { t } = useTranslation();
+  const { control, formState, handleSubmit, reset, setError } = useForm({
+    resolver: zodResolver(z.object({ text: schema })),
+    values: { text: savedText },
+  });
+  const { isDirty, isSubmitting } = formState;
+
+  const validateAndSubmit = handleSubmit(async ({ text }) => {
+    try {
+      await onSubmit(text);
+    } catch (error) {
+      setError('text', { message: describeError(t, error) });
+    }
+  });
+
+  return {
+    control,
+    isDirty,
+    isSubmitting,
+    submit() {
+      if (!isSubmitting) void validateAndSubmit();
+    },
+    resetText: (text) => reset({ text }),
+  };
+}
