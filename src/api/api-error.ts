@@ -27,3 +27,12 @@ export function createResponseError(status: number, body: unknown): ApiError {
 export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status !== null && error.status < 500;
 }
+
+/** The `catch` handler of a delete request, for which a 404 means that the goal is already met. */
+export function ignoreNotFound(error: unknown): void {
+  if (!isNotFound(error)) throw error;
+}
+
+export function isNotFound(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 404;
+}

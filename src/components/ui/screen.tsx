@@ -6,7 +6,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 
 /** Room below a focused field for its error message. */
-const FOCUSED_FIELD_MARGIN = 64;
+export const FOCUSED_FIELD_MARGIN = 64;
 
 export interface ScreenProps extends ScreenHeaderProps {
   /** Spans the full width, above the header. */
