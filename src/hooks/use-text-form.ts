@@ -7,7 +7,7 @@ import { describeError } from '@/lib/i18n/describe-error';
 
 interface TextFormOptions {
   schema: z.ZodType<string, string>;
-  /** The field starts with this text, and resets to it whenever it changes. */
+  /** The field starts with this text, and resets to it when it changes or a submit succeeds. */
   savedText?: string;
   /** Receives the normalised text. A rejection becomes the field's error, and the input stays. */
   onSubmit: (text: string) => unknown;
@@ -34,6 +34,7 @@ export function useTextForm({ schema, savedText = '', onSubmit }: TextFormOption
   const validateAndSubmit = handleSubmit(async ({ text }) => {
     try {
       await onSubmit(text);
+      reset();
     } catch (error) {
       setError('text', { message: describeError(t, error) });
     }

@@ -17,7 +17,10 @@ interface ConfirmRequestSheetProps {
 }
 
 /** Open while mounted. It closes once `onConfirm` resolves, and shows the error if it rejects. */
-export function ConfirmRequestSheet({ onConfirm, ...sheet }: ConfirmRequestSheetProps): ReactElement {
+export function ConfirmRequestSheet({
+  onConfirm,
+  ...sheet
+}: ConfirmRequestSheetProps): ReactElement {
   const { t } = useTranslation();
   const request = useMutation({ mutationFn: () => onConfirm() });
   return (

@@ -30,7 +30,11 @@ export function RefreshFailureNotice({ query }: QueryProps): ReactElement | null
   const { t } = useTranslation();
   if (!query.isRefetchError) return null;
   return (
-    <Notice icon={CloudOff} title={t('common.refreshFailed')} message={describeError(t, query.error)} />
+    <Notice
+      icon={CloudOff}
+      title={t('common.refreshFailed')}
+      message={describeError(t, query.error)}
+    />
   );
 }
 

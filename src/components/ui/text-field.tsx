@@ -1,5 +1,5 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
-import { type ReactElement, type Ref, useId } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useId } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme';
@@ -8,7 +8,7 @@ import { FieldError } from './field-error';
 import { MAX_FONT_SCALE, Text, useFont } from './text';
 
 const inputStyle = tva({
-  base: 'min-h-14 rounded-xl border border-control bg-card px-4 py-3 text-[1.125rem] text-content focus:border-primary web:outline-primary web:focus:outline web:focus:outline-1',
+  base: 'min-h-14 min-w-0 flex-1 rounded-xl border border-control bg-card px-4 py-3 text-[1.125rem] text-content focus:border-primary web:outline-primary web:focus:outline web:focus:outline-1',
   variants: {
     isInvalid: { true: 'border-warningContent' },
     isMultiline: { true: 'min-h-28' },
@@ -21,6 +21,8 @@ interface TextFieldProps extends TextInputProps {
   errorMessage?: string;
   /** For addresses, phone numbers and codes, which run left to right in every language. */
   isLeftToRight?: boolean;
+  /** Stands beside the input, at its trailing edge. */
+  trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -29,6 +31,7 @@ export function TextField({
   hint,
   errorMessage,
   isLeftToRight = false,
+  trailing,
   ...props
 }: TextFieldProps): ReactElement {
   const { colors, colorScheme, direction } = useTheme();
@@ -40,21 +43,24 @@ export function TextField({
   return (
     <View className="gap-2">
       <Text variant="label">{label}</Text>
-      <TextInput
-        aria-label={label}
-        aria-invalid={isInvalid}
-        aria-describedby={isInvalid || hint ? descriptionId : undefined}
-        keyboardAppearance={colorScheme}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={colors.muted}
-        textAlignVertical={props.multiline ? 'top' : 'center'}
-        className={inputStyle({ isInvalid, isMultiline: props.multiline })}
-        style={[
-          font,
-          { writingDirection, textAlign: writingDirection === 'rtl' ? 'right' : 'left' },
-        ]}
-        {...props}
-      />
+      <View className="flex-row gap-2">
+        <TextInput
+          aria-label={label}
+          aria-invalid={isInvalid}
+          aria-describedby={isInvalid || hint ? descriptionId : undefined}
+          keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.muted}
+          textAlignVertical={props.multiline ? 'top' : 'center'}
+          className={inputStyle({ isInvalid, isMultiline: props.multiline })}
+          style={[
+            font,
+            { writingDirection, textAlign: writingDirection === 'rtl' ? 'right' : 'left' },
+          ]}
+          {...props}
+        />
+        {trailing}
+      </View>
       {isInvalid ? <FieldError id={descriptionId} message={errorMessage} /> : null}
       {hint && !isInvalid ? (
         <Text id={descriptionId} variant="caption" color="muted">
