@@ -1,0 +1,10 @@
+import { sendSMSAsync } from 'expo-sms';
+
+import type { Composer } from '../telephony';
+
+export const composer: Composer = {
+  async open({ to, body }) {
+    const { result } = await sendSMSAsync(to, body);
+    return result;
+  },
+};

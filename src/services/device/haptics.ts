@@ -1,0 +1,15 @@
+import * as ExpoHaptics from 'expo-haptics';
+
+import type { HapticPattern, Haptics } from '../feedback';
+import { runSafely } from '../logger';
+import { logger } from './logger';
+
+const PATTERN_PLAYERS: Record<HapticPattern, () => Promise<void>> = {
+  light: () => ExpoHaptics.impactAsync(ExpoHaptics.ImpactFeedbackStyle.Light),
+  heavy: () => ExpoHaptics.impactAsync(ExpoHaptics.ImpactFeedbackStyle.Heavy),
+  success: () => ExpoHaptics.notificationAsync(ExpoHaptics.NotificationFeedbackType.Success),
+};
+
+export const haptics: Haptics = {
+  play: (pattern) => void runSafely(logger, 'haptics_failed', PATTERN_PLAYERS[pattern]),
+};
