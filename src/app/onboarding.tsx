@@ -1,1 +1,1 @@
-export { LoadingView as default } from '@/components/ui/state-view';
+export { OnboardingScreen as default } from '@/components/onboarding/onboarding-screen';

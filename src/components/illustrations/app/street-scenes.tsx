@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+
+import { CALLER, VOLUNTEER } from '../parts/characters';
+import { Person } from '../parts/person';
+import { RUNNING, WAVING } from '../parts/poses';
+import { Street } from '../parts/scenery';
+import { Box, Disc, Group, Shape, Stroke } from '../parts/shapes';
+import { Pin } from '../parts/symbols';
+
+export function HelpNearbyScene(): ReactElement {
+  return (
+    <>
+      <Street />
+      <Stroke d="M138 220h78" color="route" width={5} isDotted />
+      <Group x={84} y={222}>
+        <Person character={VOLUNTEER} pose={RUNNING} />
+      </Group>
+      <Group x={250} y={222} scale={0.86} isFlipped>
+        <Person character={CALLER} pose={WAVING} />
+      </Group>
+      <Pin x={250} y={56} scale={0.92} />
+    </>
+  );
+}
+
+export function AmbulanceScene(): ReactElement {
+  return (
+    <>
+      <Street />
+      <Stroke d="M191 62v-12M173 69l-8-8M209 69l8-8" color="route" width={4} />
+      <Box x={191} y={87} width={24} height={24} radius={8} color="route" />
+      <Shape
+        d="M60 90H208q10 0 15 9l21 40 20 6q12 4 12 17v26q0 8-8 8H56q-8 0-8-8V102q0-12 12-12Z"
+        color="paper"
+        outlineWidth={1.2}
+      />
+      <Shape d="M192 103h14q5 0 7 4l17 33h-38q-4 0-4-4v-29q0-4 4-4Z" color="glass" />
+      <Shape d="M48 158H276v12H48Z" color="clothGreen" />
+      <Stroke d="M178 98v90M189 149h10" color="mist" width={2.5} />
+      <Stroke d="M112 107v36M96.5 116l31 18M96.5 134l31-18" color="route" width={11} />
+      <Stroke d="M112 111v28M115 116c-9 2-6 6-3 7s6 5-2 8" color="paper" width={1.8} />
+      <Box x={269} y={154} width={11} height={8} radius={4} color="glass" />
+      <Stroke d="M48 192H276" color="slate" width={9} />
+      {[96, 228].map((x) => (
+        <Group key={x} x={x} y={197}>
+          <Disc radius={20} color="ink" />
+          <Disc radius={9} color="mist" />
+        </Group>
+      ))}
+      <Stroke d="M14 140h22M22 156h14M10 172h26" color="guide" opacity={0.4} width={3} />
+    </>
+  );
+}

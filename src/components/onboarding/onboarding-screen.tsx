@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Wordmark } from '@/components/brand/wordmark';
+import { SignedOutActions } from '@/components/call/signed-out-actions';
+import { PermissionsScene } from '@/components/illustrations/app/phone-scenes';
+import { AmbulanceScene, HelpNearbyScene } from '@/components/illustrations/app/street-scenes';
+import type { Slide } from '@/components/slides/slide-content';
+import { SlideScreen } from '@/components/slides/slide-screen';
+import { useRuntime } from '@/hooks/use-runtime';
+
+import { PermissionList } from './permission-list';
+
+const STEPS = [
+  { name: 'purpose', scene: <HelpNearbyScene /> },
+  { name: 'disclaimer', scene: <AmbulanceScene /> },
+  { name: 'permissions', scene: <PermissionsScene />, details: <PermissionList /> },
+] as const;
+
+export function OnboardingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { preferences } = useRuntime();
+  const slides = STEPS.map<Slide>(({ name, ...slide }) => ({
+    ...slide,
+    title: t(`onboarding.${name}.title`),
+    text: t(`onboarding.${name}.text`),
+  }));
+
+  return (
+    <SlideScreen
+      banner={
+        <View accessible role="heading" aria-level={1} className="h-14 items-center justify-center">
+          <Wordmark />
+        </View>
+      }
+      slides={slides}
+      finishAction={{
+        label: t('onboarding.finish'),
+        onPress: () => preferences.updatePreferences({ hasFinishedOnboarding: true }),
+      }}
+      secondaryActions={<SignedOutActions />}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Picture } from '@/components/illustrations/picture';
+import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
+
+const MAX_COMPACT_WINDOW_HEIGHT = 700;
+
+export interface Slide {
+  scene: ReactElement;
+  title: string;
+  text: string;
+  /** Controls or notes below the text. */
+  details?: ReactNode;
+}
+
+export function SlideContent({ scene, title, text, details }: Slide): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const isCompact = height <= MAX_COMPACT_WINDOW_HEIGHT;
+  useAnnouncement(`${title}. ${text}`);
+
+  // The picture takes the height that the text leaves, within limits.
+  return (
+    <View
+      className={`w-full max-w-column grow self-center px-4 pb-2 ${isCompact ? 'gap-3' : 'gap-5'}`}
+    >
+      <View className="min-h-32 grow" style={{ maxHeight: Math.min(0.75 * width, 0.4 * height) }}>
+        <Picture>{scene}</Picture>
+      </View>
+      <View aria-live="polite" className={isCompact ? 'gap-1' : 'gap-2'}>
+        <Text variant={isCompact ? 'title' : 'hero'} align="center" headingLevel={2}>
+          {title}
+        </Text>
+        <Text variant={isCompact ? 'body' : 'lead'} color="muted" align="center">
+          {text}
+        </Text>
+      </View>
+      {details}
+    </View>
+  );
+}
