@@ -65,10 +65,9 @@ const fileSchema = createParsedSchema((filePath) => readFileSync(filePath));
 const hostSchema = z
   .union([z.ipv6(), z.hostname()], 'must be an IP address or a host name')
   .default('127.0.0.1');
-const proxySchema = z.union(
-  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
-  'must list IP addresses or CIDR ranges',
-);
+const proxySchema = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or CIDR ranges')
+  .refine((range) => !range.endsWith('/0'), 'must not include every address');
 
 const commandEnvironmentSchema = z.object({ DATABASE_URL: createParsedSchema(parseDatabaseUrl) });
 

@@ -70,7 +70,16 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const boss = await startJobQueues(pool, logger);
     cleanups.push(() => boss.stop({ graceful: false }));
     const database = drizzle(pool);
-    const context: Context = { database, pool, boss, clock, logger, metrics, pushGateway, smsGateway };
+    const context: Context = {
+      database,
+      pool,
+      boss,
+      clock,
+      logger,
+      metrics,
+      pushGateway,
+      smsGateway,
+    };
 
     const workers: Worker[] = [];
     if (pushGateway) workers.push(startPushWorker(context, pushGateway));

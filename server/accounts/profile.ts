@@ -48,7 +48,8 @@ export function updateProfile(
     if (Object.keys(patch).length === 0) return user;
 
     const changes: Partial<User> = { ...patch };
-    if (patch.isResponder === false) changes.responderCountry = null;
+    const isResponder = patch.isResponder ?? user.isResponder;
+    if (!isResponder) changes.responderCountry = null;
     if (patch.pushEndpoint === null) changes.pushSessionId = null;
     if (patch.pushEndpoint) {
       await assertSessionExists(transaction, session.id);

@@ -1,4 +1,8 @@
-import { codeRequestSchema, sessionSchema, verifyRequestSchema } from '@nearhand/domain/contract/auth';
+import {
+  codeRequestSchema,
+  sessionSchema,
+  verifyRequestSchema,
+} from '@nearhand/domain/contract/auth';
 import { profileSchema } from '@nearhand/domain/contract/profile';
 import { profilePatchSchema } from '@nearhand/domain/contract/profile-patch';
 

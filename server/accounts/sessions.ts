@@ -29,7 +29,11 @@ export async function deleteSessions(database: Database, condition: SQL): Promis
     .set({ pushEndpoint: null, pushSessionId: null })
     .from(sessions)
     .where(
-      and(condition, eq(userProfiles.id, sessions.userId), eq(userProfiles.pushSessionId, sessions.id)),
+      and(
+        condition,
+        eq(userProfiles.id, sessions.userId),
+        eq(userProfiles.pushSessionId, sessions.id),
+      ),
     );
   const { rowCount } = await database.delete(sessions).where(condition);
   return rowCount ?? 0;

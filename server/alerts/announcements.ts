@@ -10,7 +10,11 @@ import { getAudienceTopics, toUserTopic } from './topics';
 
 // Decides who hears of what, by stream and by push. Nothing is sent until the transaction commits.
 
-function publishChange({ database }: Transaction, incident: Incident, acceptorIds: string[]): Promise<void> {
+function publishChange(
+  { database }: Transaction,
+  incident: Incident,
+  acceptorIds: string[],
+): Promise<void> {
   return publishEvent(database, {
     topics: [incident.reporterId, ...acceptorIds].map(toUserTopic),
     event: { kind: 'changed', incidentId: incident.id },
@@ -26,7 +30,10 @@ export async function announceAlert(transaction: Transaction, incident: Incident
   await pushToAudience(transaction, incident, { kind: 'alert', incidentId: incident.id });
 }
 
-export function announceChangeToReporter(transaction: Transaction, incident: Incident): Promise<void> {
+export function announceChangeToReporter(
+  transaction: Transaction,
+  incident: Incident,
+): Promise<void> {
   return publishChange(transaction, incident, []);
 }
 
@@ -37,9 +44,15 @@ export async function announceChange(transaction: Transaction, incident: Inciden
 }
 
 /** The only change that is pushed, because phones ration silent pushes. */
-export async function announceAcceptance(transaction: Transaction, incident: Incident): Promise<void> {
+export async function announceAcceptance(
+  transaction: Transaction,
+  incident: Incident,
+): Promise<void> {
   await announceChange(transaction, incident);
-  await pushToUsers(transaction, [incident.reporterId], { kind: 'changed', incidentId: incident.id });
+  await pushToUsers(transaction, [incident.reporterId], {
+    kind: 'changed',
+    incidentId: incident.id,
+  });
 }
 
 export async function announceEnd(

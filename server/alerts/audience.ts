@@ -16,7 +16,11 @@ function findAudienceCountries(upload: NewIncident): string[] {
   return countries.length === 0 && upload.country !== null ? [upload.country] : countries;
 }
 
-export async function resolveAudience(database: Database, reporter: User, upload: NewIncident): Promise<Audience> {
+export async function resolveAudience(
+  database: Database,
+  reporter: User,
+  upload: NewIncident,
+): Promise<Audience> {
   if (upload.isTest) {
     const { id: groupId } = await getGroupByOwner(database, reporter.id);
     const askedCount = await database.$count(testMemberships, eq(testMemberships.groupId, groupId));
@@ -53,7 +57,11 @@ export function matchAudience(database: Database, incident: Incident): SQL | und
   return inArray(userProfiles.id, memberIds);
 }
 
-export async function isUserInAudience(database: Database, incident: Incident, userId: string): Promise<boolean> {
+export async function isUserInAudience(
+  database: Database,
+  incident: Incident,
+  userId: string,
+): Promise<boolean> {
   const condition = and(eq(userProfiles.id, userId), matchAudience(database, incident));
   return (await database.$count(userProfiles, condition)) > 0;
 }

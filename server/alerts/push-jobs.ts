@@ -20,8 +20,7 @@ interface IdRange {
 }
 
 export type PushRecipients =
-  | { userIds: string[] }
-  | { countries: string[]; idRange: IdRange; excludedUserIds: string[] };
+  { userIds: string[] } | { countries: string[]; idRange: IdRange; excludedUserIds: string[] };
 
 export interface PushJob {
   event: PushEvent;
@@ -69,7 +68,11 @@ export async function pushToAudience(
   );
 }
 
-export async function pushToUsers(transaction: Transaction, userIds: string[], event: PushEvent): Promise<void> {
+export async function pushToUsers(
+  transaction: Transaction,
+  userIds: string[],
+  event: PushEvent,
+): Promise<void> {
   if (transaction.pushGateway === null || userIds.length === 0) return;
   const data = { event, recipients: { userIds }, retryCount: 0 };
   await enqueueJobs<PushJob>(transaction, 'push', [{ data, priority: PUSH_PRIORITY.participants }]);

@@ -100,7 +100,9 @@ async function scheduleRetry(context: Context, job: PushJob, userIds: string[]):
   if (userIds.length === 0 || delaySeconds === undefined) return;
   const data = { event: job.event, recipients: { userIds }, retryCount: job.retryCount + 1 };
   const retry = { data, delaySeconds, priority: PUSH_PRIORITY.retry };
-  await runTransaction(context, (transaction) => enqueueJobs<PushJob>(transaction, 'push', [retry]));
+  await runTransaction(context, (transaction) =>
+    enqueueJobs<PushJob>(transaction, 'push', [retry]),
+  );
 }
 
 /** Delivers at least once: the batch of a killed server is sent again, and phones deduplicate. */

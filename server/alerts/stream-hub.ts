@@ -10,7 +10,12 @@ import type { Database } from '../db/database';
 import { splitIntoBatches } from '../lib/batches';
 import { broadcastFrame, encodeFrame, HEARTBEAT_FRAME, type Stream, writeFrame } from './stream';
 import type { EventMessage, StreamMessage } from './stream-messages';
-import { loadStreamStates, registerStreams, type StreamState, unregisterStreams } from './stream-queries';
+import {
+  loadStreamStates,
+  registerStreams,
+  type StreamState,
+  unregisterStreams,
+} from './stream-queries';
 import { TopicIndex } from './topic-index';
 import { toUserTopic } from './topics';
 
@@ -30,7 +35,10 @@ export class StreamHub {
   private readonly topicIndex = new TopicIndex();
   /** Streams that were opened, closed or changed since their last sync. */
   private readonly dirtyStreams = new Set<Stream>();
-  private readonly heartbeatTimer = setInterval(() => this.sendHeartbeats(), STREAM_HEARTBEAT_INTERVAL_MS).unref();
+  private readonly heartbeatTimer = setInterval(
+    () => this.sendHeartbeats(),
+    STREAM_HEARTBEAT_INTERVAL_MS,
+  ).unref();
   /** Null while the LISTEN connection is down. */
   private connection: Database | null = null;
   private queueTail = Promise.resolve();
@@ -43,7 +51,15 @@ export class StreamHub {
   addStream(socket: Writable, { id: sessionId, userId }: SessionIdentity): void {
     if (this.isClosed) socket.destroy();
     if (socket.destroyed) return;
-    const stream: Stream = { id: randomUUID(), sessionId, userId, socket, topics: [], isRegistered: false, needsSnapshot: true };
+    const stream: Stream = {
+      id: randomUUID(),
+      sessionId,
+      userId,
+      socket,
+      topics: [],
+      isRegistered: false,
+      needsSnapshot: true,
+    };
     this.streams.add(stream);
     // Indexed at once, so that a sync request during the first sync is not missed.
     this.topicIndex.setTopics(stream, [toUserTopic(userId)]);
@@ -81,7 +97,9 @@ export class StreamHub {
     stream.socket.destroy();
     this.topicIndex.setTopics(stream, []);
     this.context.metrics.openStreams.set(this.streams.size);
-    this.scheduleSync([stream]);
+    // A stream that opened and closed during an outage has no row, and must not accumulate.
+    if (this.connection === null && !stream.isRegistered) this.dirtyStreams.delete(stream);
+    else this.scheduleSync([stream]);
   }
 
   private sendHeartbeats(): void {
@@ -118,7 +136,10 @@ export class StreamHub {
     this.dirtyStreams.clear();
     try {
       // Closed streams go first, so that they do not count towards their user's limit.
-      await unregisterStreams(connection, streams.filter((stream) => !this.streams.has(stream)));
+      await unregisterStreams(
+        connection,
+        streams.filter((stream) => !this.streams.has(stream)),
+      );
       const openStreams = streams.filter((stream) => this.streams.has(stream));
       for (const batch of splitIntoBatches(openStreams, SYNC_BATCH_SIZE)) {
         await this.syncBatch(connection, batch);
@@ -130,7 +151,10 @@ export class StreamHub {
   }
 
   private async syncBatch(connection: Database, streams: Stream[]): Promise<void> {
-    await registerStreams(connection, streams.filter(({ isRegistered }) => !isRegistered));
+    await registerStreams(
+      connection,
+      streams.filter(({ isRegistered }) => !isRegistered),
+    );
     const now = this.context.clock.now();
     const states = await loadStreamStates(connection, streams, now);
     for (const stream of streams) {

@@ -27,7 +27,10 @@ async function publishMessage(database: Database, message: StreamMessage): Promi
   }
 }
 
-export function publishEvent(database: Database, message: Omit<EventMessage, 'type'>): Promise<void> {
+export function publishEvent(
+  database: Database,
+  message: Omit<EventMessage, 'type'>,
+): Promise<void> {
   return publishMessage(database, { type: 'event', ...message });
 }
 

@@ -48,7 +48,10 @@ export async function registerStreams(database: Database, streams: Stream[]): Pr
     delete from open_streams using ranked
     where open_streams.id = ranked.id and rank > ${STREAMS_PER_USER_MAX}
     returning user_id as "userId"`);
-  await requestStreamSync(database, evicted.map(({ userId }) => userId));
+  await requestStreamSync(
+    database,
+    evicted.map(({ userId }) => userId),
+  );
 }
 
 export async function unregisterStreams(database: Database, streams: Stream[]): Promise<void> {
@@ -61,7 +64,11 @@ function matchStreams(streams: Stream[]): SQL {
 }
 
 /** By stream id. A stream is missing if it was evicted or its session has ended. */
-export async function loadStreamStates(database: Database, streams: Stream[], now: number): Promise<Map<string, StreamState>> {
+export async function loadStreamStates(
+  database: Database,
+  streams: Stream[],
+  now: number,
+): Promise<Map<string, StreamState>> {
   if (streams.length === 0) return new Map();
   const joinedGroupIds = database
     .select({ groupId: testMemberships.groupId })
@@ -72,7 +79,9 @@ export async function loadStreamStates(database: Database, streams: Stream[], no
     .select({
       streamId: openStreams.id,
       userId: userProfiles.id,
-      country: sql<string | null>`case when ${userProfiles.isResponder} then ${userProfiles.responderCountry} end`,
+      country: sql<
+        string | null
+      >`case when ${userProfiles.isResponder} then ${userProfiles.responderCountry} end`,
       groupIds: sql<string[]>`array${joinedGroupIds}`,
     })
     .from(openStreams)

@@ -34,7 +34,11 @@ export function writeFrame({ socket }: Stream, frame: Buffer): void {
 }
 
 /** Writes the same buffer to every stream. */
-export async function broadcastFrame(streams: Iterable<Stream>, frame: Buffer, excludedUserId?: string): Promise<void> {
+export async function broadcastFrame(
+  streams: Iterable<Stream>,
+  frame: Buffer,
+  excludedUserId?: string,
+): Promise<void> {
   let writeCount = 0;
   for (const stream of streams) {
     if (!stream.isRegistered || stream.userId === excludedUserId) continue;

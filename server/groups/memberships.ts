@@ -14,7 +14,11 @@ import { enforceRateLimit, refundRateLimit } from '../rate-limits/rate-limits';
 import { testGroups, testMemberships } from './tables';
 
 /** The caller holds the lock on the group's row, so the member count is exact. */
-async function addMember({ database, clock }: Transaction, groupId: string, userId: string): Promise<void> {
+async function addMember(
+  { database, clock }: Transaction,
+  groupId: string,
+  userId: string,
+): Promise<void> {
   await database
     .insert(testMemberships)
     .values({ groupId, userId, joinedAt: new Date(clock.now()) })
@@ -24,14 +28,22 @@ async function addMember({ database, clock }: Transaction, groupId: string, user
   await requestStreamSync(database, [userId]);
 }
 
-export async function joinGroup(context: Context, userId: string, joinCode: string): Promise<JoinedGroup> {
+export async function joinGroup(
+  context: Context,
+  userId: string,
+  joinCode: string,
+): Promise<JoinedGroup> {
   const joinedGroup = await runTransaction(context, async (transaction) => {
     const { database } = transaction;
     await lockUser(transaction, userId);
     // Counted before the lookup: over the limit, a right code must fail like a wrong one.
     await enforceRateLimit(transaction, 'wrongJoinCodes', userId);
     const [group] = await database
-      .select({ id: testGroups.id, ownerId: testGroups.ownerId, ownerFirstName: userProfiles.firstName })
+      .select({
+        id: testGroups.id,
+        ownerId: testGroups.ownerId,
+        ownerFirstName: userProfiles.firstName,
+      })
       .from(testGroups)
       .innerJoin(userProfiles, eq(userProfiles.id, testGroups.ownerId))
       .where(eq(testGroups.joinCode, joinCode))

@@ -1,5 +1,10 @@
 import { idSchema } from '@nearhand/domain/contract/fields';
-import { groupsSchema, joinedGroupSchema, joinRequestSchema, ownGroupSchema } from '@nearhand/domain/contract/groups';
+import {
+  groupsSchema,
+  joinedGroupSchema,
+  joinRequestSchema,
+  ownGroupSchema,
+} from '@nearhand/domain/contract/groups';
 
 import type { Context } from '../context';
 import { type App, idParamsSchema, NO_CONTENT } from '../http/route-schemas';

@@ -18,7 +18,10 @@ const ENTRY_COLUMNS = {
 };
 
 /** Newest first. */
-export async function listHistory({ database, clock }: Context, userId: string): Promise<HistoryEntry[]> {
+export async function listHistory(
+  { database, clock }: Context,
+  userId: string,
+): Promise<HistoryEntry[]> {
   const now = clock.now();
   const acceptedCount = database.$count(
     responseRequests,
@@ -51,7 +54,11 @@ export async function listHistory({ database, clock }: Context, userId: string):
 }
 
 /** The reporter deletes the incident with its responses; a responder, only their own response. */
-export function deleteHistoryEntry(context: Context, userId: string, incidentId: string): Promise<void> {
+export function deleteHistoryEntry(
+  context: Context,
+  userId: string,
+  incidentId: string,
+): Promise<void> {
   return runTransaction(context, async (transaction) => {
     const { database, clock } = transaction;
     const incident = await lockIncident(transaction, incidentId);

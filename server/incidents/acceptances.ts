@@ -29,7 +29,10 @@ export async function withdrawAcceptance(
   responderId: string,
 ): Promise<void> {
   const { database, clock } = transaction;
-  const isActiveAcceptance = and(matchResponse(incident.id, responderId), eq(responseRequests.isActive, true));
+  const isActiveAcceptance = and(
+    matchResponse(incident.id, responderId),
+    eq(responseRequests.isActive, true),
+  );
   if (!isIncidentActive(incident, clock.now())) {
     await database.update(responseRequests).set(INACTIVE_ACCEPTANCE).where(isActiveAcceptance);
     return;

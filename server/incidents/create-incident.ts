@@ -24,11 +24,19 @@ function getDialedNumber(reporter: User, { isTest, country }: NewIncident): stri
   return reporter.testNumber;
 }
 
-async function insertIncident(transaction: Transaction, reporter: User, upload: NewIncident): Promise<Incident> {
+async function insertIncident(
+  transaction: Transaction,
+  reporter: User,
+  upload: NewIncident,
+): Promise<Incident> {
   const now = transaction.clock.now();
   const dialedNumber = getDialedNumber(reporter, upload);
   const audience = await resolveAudience(transaction.database, reporter, upload);
-  const smsRoute = await dispatchSms(transaction, { ...upload, reporterId: reporter.id, dialedNumber });
+  const smsRoute = await dispatchSms(transaction, {
+    ...upload,
+    reporterId: reporter.id,
+    dialedNumber,
+  });
   const [incident] = await transaction.database
     .insert(incidents)
     .values({

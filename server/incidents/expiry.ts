@@ -11,7 +11,10 @@ const EXPIRY_INTERVAL_MS = 5000;
 const EXPIRY_BATCH_SIZE = 100;
 
 /** Locks and returns the reporter's active incidents, after recording the end of expired ones. */
-export async function lockActiveIncidents(transaction: Transaction, reporterId: string): Promise<Incident[]> {
+export async function lockActiveIncidents(
+  transaction: Transaction,
+  reporterId: string,
+): Promise<Incident[]> {
   const candidates = await transaction.database
     .select()
     .from(incidents)

@@ -6,7 +6,12 @@ import { assertIncidentActive } from './status';
 import type { Incident } from './tables';
 
 /** An empty or null `note` erases the note. */
-export function updateNote(context: Context, reporterId: string, incidentId: string, note: string | null): Promise<Incident> {
+export function updateNote(
+  context: Context,
+  reporterId: string,
+  incidentId: string,
+  note: string | null,
+): Promise<Incident> {
   return runTransaction(context, async (transaction) => {
     const incident = await lockOwnIncident(transaction, reporterId, incidentId);
     assertIncidentActive(incident, context.clock.now());

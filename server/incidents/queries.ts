@@ -9,7 +9,10 @@ import { type Incident, incidents, type ResponseRequest, responseRequests } from
 /** An incident past `purgeAt` is absent even if the purge has not run yet. */
 export const isRetained = (now: number): SQL => gt(incidents.purgeAt, new Date(now));
 
-export async function findIncident({ database, clock }: Context, id: string): Promise<Incident | undefined> {
+export async function findIncident(
+  { database, clock }: Context,
+  id: string,
+): Promise<Incident | undefined> {
   const [incident] = await database
     .select()
     .from(incidents)
@@ -18,7 +21,10 @@ export async function findIncident({ database, clock }: Context, id: string): Pr
 }
 
 /** Serialises the changes to an incident and its responses. */
-export async function lockIncident({ database, clock }: Transaction, id: string): Promise<Incident | undefined> {
+export async function lockIncident(
+  { database, clock }: Transaction,
+  id: string,
+): Promise<Incident | undefined> {
   const [incident] = await database
     .select()
     .from(incidents)
@@ -27,7 +33,11 @@ export async function lockIncident({ database, clock }: Transaction, id: string)
   return incident;
 }
 
-export async function lockOwnIncident(transaction: Transaction, reporterId: string, id: string): Promise<Incident> {
+export async function lockOwnIncident(
+  transaction: Transaction,
+  reporterId: string,
+  id: string,
+): Promise<Incident> {
   const incident = await lockIncident(transaction, id);
   if (incident?.reporterId !== reporterId) throw new ApiError('not_found');
   return incident;
@@ -43,7 +53,10 @@ export async function updateIncident(
 }
 
 export function matchResponse(incidentId: string, responderId: string): SQL | undefined {
-  return and(eq(responseRequests.incidentId, incidentId), eq(responseRequests.responderId, responderId));
+  return and(
+    eq(responseRequests.incidentId, incidentId),
+    eq(responseRequests.responderId, responderId),
+  );
 }
 
 export async function findResponse(
@@ -51,11 +64,17 @@ export async function findResponse(
   incidentId: string,
   responderId: string,
 ): Promise<ResponseRequest | undefined> {
-  const [response] = await database.select().from(responseRequests).where(matchResponse(incidentId, responderId));
+  const [response] = await database
+    .select()
+    .from(responseRequests)
+    .where(matchResponse(incidentId, responderId));
   return response;
 }
 
-export async function listActiveAcceptorIds(database: Database, incidentId: string): Promise<string[]> {
+export async function listActiveAcceptorIds(
+  database: Database,
+  incidentId: string,
+): Promise<string[]> {
   const rows = await database
     .select({ responderId: responseRequests.responderId })
     .from(responseRequests)

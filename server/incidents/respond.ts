@@ -4,7 +4,11 @@ import { ACCEPT_MAX_DISTANCE_M } from '@nearhand/domain/limits';
 import { eq, sql } from 'drizzle-orm';
 
 import { lockUser } from '../accounts/users';
-import { announceAcceptance, announceChange, announceChangeToReporter } from '../alerts/announcements';
+import {
+  announceAcceptance,
+  announceChange,
+  announceChangeToReporter,
+} from '../alerts/announcements';
 import { isUserInAudience } from '../alerts/audience';
 import type { Context } from '../context';
 import { runTransaction, type Transaction } from '../db/transaction';
@@ -24,7 +28,11 @@ interface Offer {
   response: ResponseRequest | undefined;
 }
 
-async function lockOffer(transaction: Transaction, responderId: string, incidentId: string): Promise<Offer> {
+async function lockOffer(
+  transaction: Transaction,
+  responderId: string,
+  incidentId: string,
+): Promise<Offer> {
   await lockUser(transaction, responderId);
   const incident = await lockIncident(transaction, incidentId);
   if (incident === undefined) throw new ApiError('not_found');
@@ -49,7 +57,10 @@ function assertNearScene(incident: Incident, position: Coordinates | null): void
 }
 
 /** A responder has one active acceptance. Only a real alert displaces one, and only a test's. */
-async function releasePreviousAcceptance(transaction: Transaction, { incident, responderId }: Offer): Promise<void> {
+async function releasePreviousAcceptance(
+  transaction: Transaction,
+  { incident, responderId }: Offer,
+): Promise<void> {
   const previous = await findAcceptedIncident(transaction, responderId);
   if (previous === undefined) return;
   const isDisplaced = previous.isTest && !incident.isTest;
@@ -59,7 +70,11 @@ async function releasePreviousAcceptance(transaction: Transaction, { incident, r
   await withdrawAcceptance(transaction, previous, responderId);
 }
 
-async function acceptOffer(transaction: Transaction, offer: Offer, position: Coordinates | null): Promise<void> {
+async function acceptOffer(
+  transaction: Transaction,
+  offer: Offer,
+  position: Coordinates | null,
+): Promise<void> {
   const { incident, responderId, response } = offer;
   if (isAcceptance(response)) return;
   const now = new Date(transaction.clock.now());
@@ -97,9 +112,13 @@ async function declineOffer(transaction: Transaction, offer: Offer): Promise<voi
   if (response) return;
   const now = new Date(transaction.clock.now());
   assertOfferOpen(offer, now.getTime());
-  await transaction.database
-    .insert(responseRequests)
-    .values({ incidentId: incident.id, responderId, status: 'declined', answeredAt: now, updatedAt: now });
+  await transaction.database.insert(responseRequests).values({
+    incidentId: incident.id,
+    responderId,
+    status: 'declined',
+    answeredAt: now,
+    updatedAt: now,
+  });
   // The reporter of a real incident never learns of a decline.
   if (incident.isTest) await announceChangeToReporter(transaction, incident);
 }

@@ -1,4 +1,9 @@
-import { messageRequestSchema, newIncidentSchema, notePatchSchema, respondRequestSchema } from '@nearhand/domain/contract/incident-requests';
+import {
+  messageRequestSchema,
+  newIncidentSchema,
+  notePatchSchema,
+  respondRequestSchema,
+} from '@nearhand/domain/contract/incident-requests';
 import { acceptorViewSchema, reporterViewSchema } from '@nearhand/domain/contract/incident-views';
 import { z } from 'zod';
 
@@ -91,7 +96,7 @@ export function registerIncidentRoutes(app: App, context: Context): void {
     },
     async ({ session, params, body }, reply) => {
       const incident = await respondToIncident(context, session.userId, params.id, body);
-      if (body.action !== 'accept') return reply.code(204).send();
+      if (body.action !== 'accept') return reply.code(204).send(undefined);
       return buildAcceptorView(context, incident, session.userId);
     },
   );

@@ -15,7 +15,11 @@ import type { Incident } from './tables';
 const SMS_CONCURRENCY = 20;
 
 /** Resolves with whether the gateway accepted the message. An ended incident is not texted. */
-async function sendSms({ clock, logger, metrics }: Context, gateway: SmsGateway, incident: Incident): Promise<boolean> {
+async function sendSms(
+  { clock, logger, metrics }: Context,
+  gateway: SmsGateway,
+  incident: Incident,
+): Promise<boolean> {
   const to = findSmsRecipient(incident);
   if (to === null || !isIncidentActive(incident, clock.now())) return false;
   const body = buildCoordinatesMessage({ isTest: incident.isTest, position: incident });

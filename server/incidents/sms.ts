@@ -27,7 +27,10 @@ export function findSmsRecipient({ isTest, country, dialedNumber }: SmsIncident)
 }
 
 /** Chooses the route of the coordinates message, and enqueues the job if that is the gateway. */
-export async function dispatchSms(transaction: Transaction, incident: SmsIncident): Promise<SmsRoute> {
+export async function dispatchSms(
+  transaction: Transaction,
+  incident: SmsIncident,
+): Promise<SmsRoute> {
   if (findSmsRecipient(incident) === null) return 'none';
   if (transaction.smsGateway === null) return 'composer';
   if (incident.isTest) {
@@ -41,7 +44,11 @@ export async function dispatchSms(transaction: Transaction, incident: SmsInciden
 }
 
 /** Does nothing if the message is sent or its job is still pending. */
-export function retrySms(context: Context, reporterId: string, incidentId: string): Promise<Incident> {
+export function retrySms(
+  context: Context,
+  reporterId: string,
+  incidentId: string,
+): Promise<Incident> {
   return runTransaction(context, async (transaction) => {
     const incident = await lockOwnIncident(transaction, reporterId, incidentId);
     assertIncidentActive(incident, context.clock.now());

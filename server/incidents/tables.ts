@@ -1,6 +1,22 @@
-import type { IncidentStatus, ResponseStatus, SmsRoute, SmsStatus } from '@nearhand/domain/contract/statuses';
+import type {
+  IncidentStatus,
+  ResponseStatus,
+  SmsRoute,
+  SmsStatus,
+} from '@nearhand/domain/contract/statuses';
 import { sql } from 'drizzle-orm';
-import { boolean, check, doublePrecision, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { userProfiles } from '../accounts/tables';
 import { timestamptz } from '../db/columns';
@@ -40,7 +56,9 @@ export const incidents = pgTable(
     uniqueIndex('incidents_one_active_per_mode')
       .on(table.reporterId, table.isTest)
       .where(sql`status = 'active'`),
-    index('incidents_active_index').on(table.expiresAt).where(sql`status = 'active'`),
+    index('incidents_active_index')
+      .on(table.expiresAt)
+      .where(sql`status = 'active'`),
     index().on(table.reporterId),
     index().on(table.groupId),
     index().on(table.purgeAt),
@@ -75,10 +93,18 @@ export const responseRequests = pgTable(
   },
   (table) => [
     uniqueIndex('response_requests_one_per_responder').on(table.incidentId, table.responderId),
-    uniqueIndex('response_requests_one_active_acceptance').on(table.responderId).where(sql`is_active`),
+    uniqueIndex('response_requests_one_active_acceptance')
+      .on(table.responderId)
+      .where(sql`is_active`),
     index().on(table.responderId),
-    check('response_requests_status', sql`status in ('accepted', 'arrived', 'declined', 'withdrawn')`),
-    check('response_requests_active_status', sql`not is_active or status in ('accepted', 'arrived')`),
+    check(
+      'response_requests_status',
+      sql`status in ('accepted', 'arrived', 'declined', 'withdrawn')`,
+    ),
+    check(
+      'response_requests_active_status',
+      sql`not is_active or status in ('accepted', 'arrived')`,
+    ),
   ],
 );
 export type ResponseRequest = typeof responseRequests.$inferSelect;

@@ -13,7 +13,10 @@ export async function addTombstone(
   incidentId: string,
 ): Promise<void> {
   const expiresAt = new Date(clock.now() + UPLOAD_MAX_DELAY_MS);
-  await database.insert(incidentTombstones).values({ reporterId, incidentId, expiresAt }).onConflictDoNothing();
+  await database
+    .insert(incidentTombstones)
+    .values({ reporterId, incidentId, expiresAt })
+    .onConflictDoNothing();
 
   const isOwn = eq(incidentTombstones.reporterId, reporterId);
   const newestIds = database
@@ -22,7 +25,9 @@ export async function addTombstone(
     .where(isOwn)
     .orderBy(desc(incidentTombstones.expiresAt))
     .limit(TOMBSTONES_PER_USER_MAX);
-  await database.delete(incidentTombstones).where(and(isOwn, notInArray(incidentTombstones.incidentId, newestIds)));
+  await database
+    .delete(incidentTombstones)
+    .where(and(isOwn, notInArray(incidentTombstones.incidentId, newestIds)));
 }
 
 export async function hasTombstone(

@@ -1,4 +1,8 @@
-import type { AcceptorView, ReporterView, ResponderSummary } from '@nearhand/domain/contract/incident-views';
+import type {
+  AcceptorView,
+  ReporterView,
+  ResponderSummary,
+} from '@nearhand/domain/contract/incident-views';
 import { assignTasks, type Task } from '@nearhand/domain/tasks';
 import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 
@@ -10,7 +14,14 @@ import { listMembers } from '../groups/groups';
 import { ApiError } from '../http/api-error';
 import { hasReportedFalseAlarm } from '../moderation/false-alarms';
 import { findIncident } from './queries';
-import { getIncidentStatus, getOfferEndTime, getRaisedAt, getUnansweredStatus, isAcceptance, isIncidentActive } from './status';
+import {
+  getIncidentStatus,
+  getOfferEndTime,
+  getRaisedAt,
+  getUnansweredStatus,
+  isAcceptance,
+  isIncidentActive,
+} from './status';
 import { type Incident, type ResponseRequest, responseRequests } from './tables';
 
 type NamedResponse = ResponseRequest & { firstName: string | null };
@@ -47,7 +58,11 @@ function listVisibleResponses(database: Database, incident: Incident): Promise<N
     .orderBy(responseRequests.acceptanceIndex, responseRequests.answeredAt);
 }
 
-function summarizeResponse(incident: Incident, response: NamedResponse, task: Task | null): ResponderSummary {
+function summarizeResponse(
+  incident: Incident,
+  response: NamedResponse,
+  task: Task | null,
+): ResponderSummary {
   const { firstName, distanceM, status, answeredAt, arrivedAt } = response;
   const startTime = incident.createdAt.getTime();
   return {
@@ -82,7 +97,10 @@ async function listUnansweredMembers(
     }));
 }
 
-export async function buildReporterView(context: Context, incident: Incident): Promise<ReporterView> {
+export async function buildReporterView(
+  context: Context,
+  incident: Incident,
+): Promise<ReporterView> {
   const { database, clock } = context;
   const responses = await listVisibleResponses(database, incident);
   const acceptances = responses.filter(isAcceptance);

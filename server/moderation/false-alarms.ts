@@ -18,7 +18,11 @@ interface ReportedIncident {
 }
 
 /** Open to anyone who accepted, also after a withdrawal or the incident's end. Idempotent. */
-export function reportFalseAlarm(context: Context, responderId: string, incidentId: string): Promise<void> {
+export function reportFalseAlarm(
+  context: Context,
+  responderId: string,
+  incidentId: string,
+): Promise<void> {
   return runTransaction(context, async (transaction) => {
     await lockUser(transaction, responderId);
     const incident = await lockIncident(transaction, incidentId);
@@ -38,10 +42,17 @@ export function reportFalseAlarm(context: Context, responderId: string, incident
   });
 }
 
-export async function hasReportedFalseAlarm(database: Database, incidentId: string, responderId: string): Promise<boolean> {
+export async function hasReportedFalseAlarm(
+  database: Database,
+  incidentId: string,
+  responderId: string,
+): Promise<boolean> {
   const reportCount = await database.$count(
     falseAlarmReports,
-    and(eq(falseAlarmReports.incidentId, incidentId), eq(falseAlarmReports.responderId, responderId)),
+    and(
+      eq(falseAlarmReports.incidentId, incidentId),
+      eq(falseAlarmReports.responderId, responderId),
+    ),
   );
   return reportCount > 0;
 }
@@ -50,7 +61,12 @@ export async function hasReportedFalseAlarm(database: Database, incidentId: stri
 export function listReportedIncidents(database: Database): Promise<ReportedIncident[]> {
   const { incidentId, incidentCreatedAt, accusedId } = falseAlarmReports;
   return database
-    .select({ incidentId, createdAt: incidentCreatedAt, email: userProfiles.email, reportCount: count() })
+    .select({
+      incidentId,
+      createdAt: incidentCreatedAt,
+      email: userProfiles.email,
+      reportCount: count(),
+    })
     .from(falseAlarmReports)
     .innerJoin(userProfiles, eq(userProfiles.id, accusedId))
     .groupBy(incidentId, incidentCreatedAt, userProfiles.email)

@@ -11,7 +11,10 @@ export async function isSuspended(database: Database, email: string): Promise<bo
 }
 
 export async function addSuspension(database: Database, email: string): Promise<void> {
-  await database.insert(suspensions).values({ emailHash: hashText(email) }).onConflictDoNothing();
+  await database
+    .insert(suspensions)
+    .values({ emailHash: hashText(email) })
+    .onConflictDoNothing();
 }
 
 /** Resolves with whether `email` was suspended. */

@@ -21,7 +21,10 @@ function serializeError(error: unknown, depth = 0): LoggedError {
   return {
     type: error.constructor?.name,
     code: typeof code === 'string' && ERROR_CODE.test(code) ? code : undefined,
-    frames: String(stack).replace(message, '').match(/(?<=^ {4}at ).+/gm) ?? undefined,
+    frames:
+      String(stack)
+        .replace(message, '')
+        .match(/(?<=^ {4}at ).+/gm) ?? undefined,
     cause: cause && depth < MAX_CAUSE_DEPTH ? serializeError(cause, depth + 1) : undefined,
   };
 }

@@ -17,11 +17,18 @@ async function purgeIfDue({ database, clock, logger }: Context): Promise<void> {
   const { rowCount } = await database
     .insert(taskRuns)
     .values({ name: TASK_NAME, ...lease })
-    .onConflictDoUpdate({ target: taskRuns.name, set: lease, setWhere: lte(taskRuns.nextRunAt, new Date(now)) });
+    .onConflictDoUpdate({
+      target: taskRuns.name,
+      set: lease,
+      setWhere: lte(taskRuns.nextRunAt, new Date(now)),
+    });
   if (rowCount === 0) return;
 
   const counts = await purgeExpiredData(database, new Date(now));
-  await database.update(taskRuns).set({ nextRunAt: new Date(now + DAY_MS) }).where(eq(taskRuns.name, TASK_NAME));
+  await database
+    .update(taskRuns)
+    .set({ nextRunAt: new Date(now + DAY_MS) })
+    .where(eq(taskRuns.name, TASK_NAME));
   logger.info(counts, 'Purge finished');
 }
 

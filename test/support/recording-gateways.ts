@@ -10,10 +10,14 @@ interface Recorder<Message> {
   onSend: ((message: Message) => Promise<void> | void) | null;
 }
 
-export type RecordingPushGateway = PushSender & Recorder<{ endpoint: string; payload: PushPayload }>;
+export type RecordingPushGateway = PushSender &
+  Recorder<{ endpoint: string; payload: PushPayload }>;
 export type RecordingSmsGateway = SmsGateway & Recorder<SmsMessage>;
 
-async function recordMessage<Message>(recorder: Recorder<Message>, message: Message): Promise<void> {
+async function recordMessage<Message>(
+  recorder: Recorder<Message>,
+  message: Message,
+): Promise<void> {
   await recorder.onSend?.(message);
   recorder.sent.push(message);
 }

@@ -4,7 +4,12 @@ import { type ReceivedMail, startMailSink } from '../../dev/server/mail-sink';
 import { readSettings } from '../../server/settings';
 import { type RunningServer, startServer } from '../../server/start-server';
 import { createTestDatabase, type TestDatabase } from './database';
-import { createRecordingPushGateway, createRecordingSmsGateway, type RecordingPushGateway, type RecordingSmsGateway } from './recording-gateways';
+import {
+  createRecordingPushGateway,
+  createRecordingSmsGateway,
+  type RecordingPushGateway,
+  type RecordingSmsGateway,
+} from './recording-gateways';
 
 interface AdvanceableClock {
   now(): number;

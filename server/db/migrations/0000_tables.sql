@@ -156,7 +156,6 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "user_profiles_push_endpoint_index" ON "user_profiles" USING btree ("push_endpoint") WHERE push_endpoint is not null;--> statement-breakpoint
 CREATE INDEX "user_profiles_responders_index" ON "user_profiles" USING btree ("responder_country","id") WHERE is_responder;--> statement-breakpoint
-CREATE INDEX "aeds_source_index" ON "aeds" USING btree ("source");--> statement-breakpoint
 CREATE INDEX "aeds_position_index" ON "aeds" USING gist (point("lon", "lat"));--> statement-breakpoint
 CREATE INDEX "open_streams_session_id_index" ON "open_streams" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "test_memberships_user_id_index" ON "test_memberships" USING btree ("user_id");--> statement-breakpoint

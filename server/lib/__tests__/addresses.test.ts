@@ -1,0 +1,10 @@
+import { getSubscriberNetwork } from '../addresses';
+
+it.each([
+  ['192.0.2.1', '::ffff:192.0.2.1', true],
+  ['192.0.2.1', '192.0.2.2', false],
+  ['2001:db8:0:1::1', '2001:DB8:0:1:ffff::2', true],
+  ['2001:db8:0:1::1', '2001:db8:0:2::1', false],
+])('%s and %s are one subscriber: %s', (first, second, expected) => {
+  expect(getSubscriberNetwork(first) === getSubscriberNetwork(second)).toBe(expected);
+});
