@@ -34,6 +34,8 @@ export const ACCEPT_MAX_DISTANCE_M = 15_000;
 export const AED_MAX_DISTANCE_M = 500;
 export const AED_MAX_COUNT = 3;
 
+/** How often a phone refreshes a running incident, and retries a request that failed. */
+export const POLL_INTERVAL_MS = 5 * SECOND_MS;
 export const STREAMS_PER_USER_MAX = 5;
 export const STREAM_HEARTBEAT_INTERVAL_MS = 25 * SECOND_MS;
 

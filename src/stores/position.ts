@@ -14,7 +14,7 @@ import type { SessionStore } from './session';
 
 export const FIX_TIMEOUT_MS = 10 * SECOND_MS;
 
-const fixSchema = z.object({
+export const fixSchema = z.object({
   lat: latitudeSchema,
   lon: longitudeSchema,
   accuracyM: z.number().min(0).nullable(),

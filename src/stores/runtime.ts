@@ -4,11 +4,13 @@ import { type AlertStore, createAlertStore } from './alert/alert-store';
 import { type Core, createCore } from './core';
 import { createDonationRecordStore, type DonationRecordStore } from './donations';
 import { createModeStore, type ModeStore } from './mode';
+import { createResponderStore, type ResponderStore } from './responder/responder';
 
 export interface Runtime extends Core {
   alert: AlertStore;
   donations: DonationRecordStore;
   mode: ModeStore;
+  responder: ResponderStore;
 }
 
 /**
@@ -23,5 +25,6 @@ export function createRuntime(services: Services): Runtime {
     alert,
     donations: createDonationRecordStore(core),
     mode: createModeStore(core, alert),
+    responder: createResponderStore(core),
   };
 }

@@ -1,0 +1,95 @@
+import type { ReporterView } from '@nearhand/domain/contract/incident-views';
+import { UPLOAD_MAX_DELAY_MS } from '@nearhand/domain/limits';
+
+import { createUnreachableError, isRefusal } from '@/api/api-error';
+import type { EndAction } from '@/api/incidents';
+import type { Core } from '@/stores/core';
+
+import type { AlertHandle } from './alert-handle';
+import type { EndQueue } from './end-queue';
+import { getIncidentId, isTestAlarm } from './running-alert';
+
+export interface IncidentSync {
+  /** Uploads the incident, or refreshes it once that is no longer needed or allowed. */
+  synchronize(): Promise<void>;
+  refreshIncident(): Promise<void>;
+  /** Sends a request about the incident and applies its response. Rejects if the request fails. */
+  applyRequest(sendRequest: (incidentId: string) => Promise<ReporterView>): Promise<ReporterView>;
+  /** Queues the end of whatever the server may have stored. */
+  endIncident(action: EndAction): void;
+}
+
+/** Keeps one alert and its incident on the server in step. */
+export function createIncidentSync(
+  { api, services }: Core,
+  { getAlert, hasEnded, dispatch }: AlertHandle,
+  endQueue: EndQueue,
+): IncidentSync {
+  let requestCount = 0;
+  let appliedRequestNumber = 0;
+  let endAction: EndAction | undefined;
+
+  const applyRequest: IncidentSync['applyRequest'] = async (sendRequest) => {
+    requestCount += 1;
+    const requestNumber = requestCount;
+    const incident = await sendRequest(getIncidentId(getAlert()));
+    // Responses can overtake each other.
+    if (requestNumber > appliedRequestNumber) {
+      appliedRequestNumber = requestNumber;
+      dispatch({ type: 'incidentReceived', incident });
+    }
+    return incident;
+  };
+
+  function reportFailure(error: unknown): void {
+    dispatch(
+      isRefusal(error)
+        ? { type: 'requestRefused', refusal: { code: error.code, message: error.message } }
+        : { type: 'requestFailed' },
+    );
+  }
+
+  async function uploadIncident(): Promise<void> {
+    // While an earlier incident is active, the server would answer with that one.
+    if (!(await endQueue.flushEnds())) throw createUnreachableError();
+
+    const alert = getAlert();
+    const delayMs = Math.max(0, services.clock.now() - alert.raisedAt);
+    if (hasEnded() || alert.position === null) return;
+    if (delayMs > UPLOAD_MAX_DELAY_MS) throw createUnreachableError();
+
+    const { timestamp, ...position } = alert.position;
+    const { country } = alert.countryResolution;
+    const body = { id: alert.id, isTest: isTestAlarm(alert), country, delayMs, ...position };
+    let incidentId = alert.id;
+    dispatch({ type: 'uploadStarted' });
+    try {
+      incidentId = (await applyRequest(() => api.incidents.createIncident(body))).id;
+    } finally {
+      // An end that was sent during the upload may have reached the server first.
+      if (endAction !== undefined) endQueue.enqueueEnd(incidentId, endAction);
+    }
+  }
+
+  async function refreshIncident(): Promise<void> {
+    await applyRequest(api.incidents.getReporterView).catch(reportFailure);
+  }
+
+  return {
+    applyRequest,
+    refreshIncident,
+    async synchronize() {
+      const { uploadStatus, hasAttemptedUpload } = getAlert();
+      if (uploadStatus === 'pending' || uploadStatus === 'queued') {
+        await uploadIncident().catch(reportFailure);
+      } else if (hasAttemptedUpload) {
+        await refreshIncident();
+      }
+    },
+    endIncident(action) {
+      endAction = action;
+      const alert = getAlert();
+      if (alert.hasAttemptedUpload) endQueue.enqueueEnd(getIncidentId(alert), action);
+    },
+  };
+}
