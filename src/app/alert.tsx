@@ -1,1 +1,1 @@
-export { LoadingView as default } from '@/components/ui/state-view';
+export { AlertScreen as default } from '@/components/alert/alert-screen';

@@ -1,1 +1,1 @@
-export { LoadingView as default } from '@/components/ui/state-view';
+export { HomeScreen as default } from '@/components/home/home-screen';

@@ -1,12 +1,14 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { ExpoRoot } from 'expo-router';
+import { ExpoRoot, SplashScreen } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { RuntimeContext } from '@/hooks/use-runtime';
 import type { Runtime } from '@/stores/runtime';
 
+import { CrashScreen } from './crash-screen';
 import { ThemeProvider } from './theme-provider';
 
 interface AppRootProps {
@@ -16,13 +18,21 @@ interface AppRootProps {
 }
 
 export function AppRoot({ runtime, routes }: AppRootProps): ReactElement {
+  function handleRenderError(error: unknown): void {
+    runtime.services.logger.warn('render_failed', error);
+    // The router hides the splash screen only once it has rendered.
+    void SplashScreen.hideAsync();
+  }
+
   return (
     <RuntimeContext value={runtime}>
       <I18nextProvider i18n={runtime.language.i18n}>
         <QueryClientProvider client={runtime.queryClient}>
           <KeyboardProvider>
             <ThemeProvider>
-              <ExpoRoot context={routes} />
+              <ErrorBoundary FallbackComponent={CrashScreen} onError={handleRenderError}>
+                <ExpoRoot context={routes} />
+              </ErrorBoundary>
             </ThemeProvider>
           </KeyboardProvider>
         </QueryClientProvider>

@@ -2,6 +2,8 @@ import { OverlayProvider } from '@gluestack-ui/core/overlay/creator';
 import { DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
+import { AlertRestoration } from '@/components/alert/alert-restoration';
+import { OfferRouting } from '@/components/responder/offer-routing';
 import { useEntryStage } from '@/hooks/use-entry-stage';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -28,6 +30,7 @@ export function RootNavigator(): ReactElement {
               animation: prefersReducedMotion ? 'none' : 'default',
             }}
           >
+            <Stack.Screen name="(tabs)" options={{ animation: 'none' }} />
             <Stack.Protected guard={stage === 'onboarding'}>
               <Stack.Screen name="onboarding" />
             </Stack.Protected>
@@ -35,7 +38,6 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="sign-in" />
             </Stack.Protected>
             <Stack.Protected guard={stage === 'signedIn'}>
-              <Stack.Screen name="(tabs)" />
               <Stack.Screen name="request/[id]" options={{ animation: 'none' }} />
               <Stack.Screen name="navigate/[id]" options={{ animation: 'none' }} />
               <Stack.Screen name="drill/[id]" />
@@ -45,6 +47,8 @@ export function RootNavigator(): ReactElement {
             </Stack.Protected>
             <Stack.Screen name="alert" options={{ animation: 'none' }} />
           </Stack>
+          <AlertRestoration />
+          <OfferRouting />
         </OverlayProvider>
       </LocaleProvider>
     </ThemeProvider>

@@ -1,68 +1,30 @@
-import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
-import Clock from 'lucide-react-native/icons/clock';
-import House from 'lucide-react-native/icons/house';
-import Settings from 'lucide-react-native/icons/settings';
-import Users from 'lucide-react-native/icons/users';
+import { Redirect } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useStore } from 'zustand';
 
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { ModeQuestion } from '@/components/test-mode/mode-question';
+import { useEntryStage } from '@/hooks/use-entry-stage';
+import { useRunningAlertMode } from '@/hooks/use-running-alert';
+import { useRuntime } from '@/hooks/use-runtime';
 
-const TABS = [
-  { name: 'index', labelKey: 'common.tabs.home', icon: House },
-  { name: 'groups', labelKey: 'common.tabs.groups', icon: Users },
-  { name: 'history', labelKey: 'common.tabs.history', icon: Clock },
-  { name: 'settings', labelKey: 'common.tabs.settings', icon: Settings },
-] as const;
+import { TabBar, TABS } from './tab-bar';
 
-function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
-  const selectedName = state.routes[state.index]?.name;
-  return (
-    <View
-      role="navigation"
-      className="border-t border-outline bg-card"
-      style={{ paddingBottom: insets.bottom }}
-    >
-      <View role="tablist" className="w-full max-w-column flex-row self-center">
-        {TABS.map(({ name, labelKey, icon }) => {
-          const isSelected = name === selectedName;
-          const color = isSelected ? 'content' : 'muted';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={isSelected}
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={t(labelKey)}
-              onPress={() => navigation.navigate(name)}
-              className="flex-auto items-center rounded-xl pb-1 pt-1.5 web:-outline-offset-2"
-            >
-              <View className={`rounded-full px-4 py-1 ${isSelected ? 'bg-subtle' : 'bg-card'}`}>
-                <Icon as={icon} color={color} size={22} />
-              </View>
-              {/* As in the platforms' own tab bars, the labels keep their size. */}
-              <Text
-                allowFontScaling={false}
-                weight="semibold"
-                color={color}
-                align="center"
-                className="text-[12px] leading-[18px]"
-              >
-                {t(labelKey)}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </View>
-    </View>
-  );
+const STAGE_PATHS = { onboarding: '/onboarding', signIn: '/sign-in' } as const;
+
+/** An alert outlasts the session, so Sign-in waits until it has ended. */
+function SignedOutRedirect({ stage }: { stage: keyof typeof STAGE_PATHS }): ReactElement {
+  const isAlertRunning = useRunningAlertMode() !== null;
+  return <Redirect href={isAlertRunning ? '/alert' : STAGE_PATHS[stage]} />;
 }
 
+/** `/` is valid in every state of the app: this layout redirects when the tabs do not apply. */
 export function TabNavigator(): ReactElement {
+  const stage = useEntryStage();
+  const needsConfirmation = useStore(useRuntime().mode.state, (state) => state.needsConfirmation);
+
+  if (stage !== 'signedIn') return <SignedOutRedirect stage={stage} />;
+  if (needsConfirmation) return <ModeQuestion />;
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ name }) => (

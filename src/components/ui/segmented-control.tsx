@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-xl bg-subtle">
+    <View role="radiogroup" aria-label={label} className="shrink flex-row rounded-xl bg-subtle">
       {options.map(({ color = 'primary', ...option }) => {
         const isSelected = option.value === value;
         const { background, content } = SEGMENT_COLORS[isSelected ? color : 'unselected'];
@@ -43,7 +43,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
-            className="min-h-12 flex-1 flex-row items-center justify-center gap-2 rounded-xl px-2 py-1"
+            className="min-h-12 shrink grow flex-row items-center justify-center gap-1.5 rounded-xl px-3.5 py-1"
             style={{ backgroundColor: colors[background] }}
           >
             {option.icon ? <Icon as={option.icon} color={content} size={20} /> : null}

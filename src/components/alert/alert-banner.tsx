@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import Siren from 'lucide-react-native/icons/siren';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StatusStrip } from '@/components/ui/status-strip';
+import { useRunningAlertMode } from '@/hooks/use-running-alert';
+
+export function AlertBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const alertMode = useRunningAlertMode();
+  if (alertMode === null) return null;
+  return (
+    <StatusStrip
+      label={t(alertMode === 'test' ? 'alert.returnToTest' : 'alert.returnToAlert')}
+      tone={alertMode === 'test' ? 'test' : 'emergency'}
+      icon={Siren}
+      onPress={() => router.navigate('/alert')}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import Clock from 'lucide-react-native/icons/clock';
+import House from 'lucide-react-native/icons/house';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+
+export const TABS = [
+  { name: 'index', labelKey: 'common.tabs.home', icon: House },
+  { name: 'groups', labelKey: 'common.tabs.groups', icon: Users },
+  { name: 'history', labelKey: 'common.tabs.history', icon: Clock },
+  { name: 'settings', labelKey: 'common.tabs.settings', icon: Settings },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const selectedName = state.routes[state.index]?.name;
+  return (
+    <View
+      role="navigation"
+      className="border-t border-outline bg-card"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      <View role="tablist" className="w-full max-w-column flex-row self-center">
+        {TABS.map(({ name, labelKey, icon }) => {
+          const isSelected = name === selectedName;
+          const color = isSelected ? 'content' : 'muted';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={t(labelKey)}
+              onPress={() => navigation.navigate(name)}
+              className="flex-auto items-center rounded-xl pb-1 pt-1.5 web:-outline-offset-2"
+            >
+              <View className={`rounded-full px-4 py-1 ${isSelected ? 'bg-subtle' : 'bg-card'}`}>
+                <Icon as={icon} color={color} size={22} />
+              </View>
+              {/* As in the platforms' own tab bars, the labels keep their size. */}
+              <Text
+                allowFontScaling={false}
+                weight="semibold"
+                color={color}
+                align="center"
+                className="text-[12px] leading-[18px]"
+              >
+                {t(labelKey)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
