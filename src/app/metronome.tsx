@@ -1,1 +1,1 @@
-export { LoadingView as default } from '@/components/ui/state-view';
+export { MetronomeScreen as default } from '@/components/metronome/metronome-screen';

@@ -1,1 +1,1 @@
-export { LoadingView as default } from '@/components/ui/state-view';
+export { FirstAidTopicScreen as default } from '@/components/first-aid/first-aid-topic-screen';

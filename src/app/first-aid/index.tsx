@@ -1,1 +1,1 @@
-export { LoadingView as default } from '@/components/ui/state-view';
+export { FirstAidScreen as default } from '@/components/first-aid/first-aid-screen';

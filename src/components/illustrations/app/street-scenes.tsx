@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CALLER, VOLUNTEER } from '../parts/characters';
+import { Defibrillator } from '../parts/defibrillator';
 import { Person } from '../parts/person';
 import { RUNNING, WAVING } from '../parts/poses';
 import { Street } from '../parts/scenery';
@@ -48,6 +49,35 @@ export function AmbulanceScene(): ReactElement {
         </Group>
       ))}
       <Stroke d="M14 140h22M22 156h14M10 172h26" color="guide" opacity={0.4} width={3} />
+    </>
+  );
+}
+
+export function RunToPinScene(): ReactElement {
+  return (
+    <>
+      <Street />
+      <Stroke d="M164 220h80" color="route" width={5} isDotted />
+      <Group x={104} y={224} scale={1.1}>
+        <Person character={VOLUNTEER} pose={RUNNING} />
+      </Group>
+      <Pin x={250} y={220} scale={1.7} />
+    </>
+  );
+}
+
+export function TasksScene(): ReactElement {
+  return (
+    <>
+      <Street />
+      <Group x={88} y={220}>
+        <Person character={SECOND_VOLUNTEER} pose={RUNNING}>
+          <Defibrillator x={-19} y={-65} angle={10} scale={0.44} />
+        </Person>
+      </Group>
+      <Group x={226} y={228} scale={1.05}>
+        <Person character={VOLUNTEER} pose={RUNNING} />
+      </Group>
     </>
   );
 }

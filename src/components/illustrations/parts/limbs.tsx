@@ -16,7 +16,8 @@ export interface ArmPose {
 
 export interface LegPose {
   knee: Point;
-  ankle: Point;
+  /** Omitted when the thigh hides the lower leg. */
+  ankle?: Point;
   /** 0 puts the sole flat on the ground. By default the foot is square to the shin. */
   footAngle?: number;
 }
@@ -64,18 +65,20 @@ export function Leg({
   isShaded,
   isFlipped,
 }: LimbProps<LegPose> & { isFlipped?: boolean }): ReactElement {
-  const { knee, ankle, footAngle = measureAngle(knee, ankle) - 90 } = pose;
+  const { knee, ankle = knee, footAngle = measureAngle(knee, ankle) - 90 } = pose;
   return (
     <>
-      <Group x={ankle[0]} y={ankle[1]} angle={footAngle} isFlipped={isFlipped}>
-        <Shape
-          d="M-5 0H4C6 4 16 4 17 9.5V11H-6Q-7 6-5 0Z"
-          color="paper"
-          outlineWidth={0.6}
-          isShaded={isShaded}
-        />
-        <Stroke d="M-5.5 10.5h22" color="slate" width={1.8} />
-      </Group>
+      {pose.ankle ? (
+        <Group x={ankle[0]} y={ankle[1]} angle={footAngle} isFlipped={isFlipped}>
+          <Shape
+            d="M-5 0H4C6 4 16 4 17 9.5V11H-6Q-7 6-5 0Z"
+            color="paper"
+            outlineWidth={0.6}
+            isShaded={isShaded}
+          />
+          <Stroke d="M-5.5 10.5h22" color="slate" width={1.8} />
+        </Group>
+      ) : null}
       <Shape
         d={buildLimbPath([...origin, 10.5], [...knee, 7.6], [...ankle, 5])}
         color={character.trousers}

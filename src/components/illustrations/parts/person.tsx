@@ -18,6 +18,8 @@ export interface Pose {
   shoulder: Point;
   /** The head's rotation relative to the spine. */
   headTilt?: number;
+  /** From the base of the neck to the head's centre. Shorter when leaning towards the viewer. */
+  neckLength?: number;
   arms: [ArmPose, ArmPose];
   legs: [LegPose, LegPose];
 }
@@ -39,7 +41,7 @@ interface PersonProps {
 }
 
 export function Person({ character, pose, expression, children }: PersonProps): ReactElement {
-  const { view, isFlipped, hip, shoulder, headTilt = 0, arms, legs } = pose;
+  const { view, isFlipped, hip, shoulder, headTilt = 0, neckLength = 15, arms, legs } = pose;
   const { headScale = 1 } = character;
   const isSideView = view === 'side';
   const spineAngle = measureAngle(hip, shoulder);
@@ -47,7 +49,7 @@ export function Person({ character, pose, expression, children }: PersonProps): 
   const shoulderOffset = isSideView ? 0 : 15.5;
   const hipOffset = isSideView ? 0 : 7.5;
   const neck = movePoint(shoulder, spineAngle, 9);
-  const head = movePoint(neck, spineAngle + headTilt, 16 * headScale);
+  const head = movePoint(neck, spineAngle + headTilt, neckLength * headScale);
 
   const firstArm = (
     <Arm

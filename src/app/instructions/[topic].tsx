@@ -1,0 +1,1 @@
+export { InstructionTopicScreen as default } from '@/components/instructions/instruction-topic-screen';

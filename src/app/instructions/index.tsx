@@ -1,0 +1,1 @@
+export { InstructionsScreen as default } from '@/components/instructions/instructions-screen';

@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+
+import { ADULT_PATIENT, VOLUNTEER } from '../parts/characters';
+import { ReachingHand } from '../parts/hand';
+import type { ArmPose, LegPose } from '../parts/limbs';
+import { Person, type Pose } from '../parts/person';
+import { Box, Group } from '../parts/shapes';
+import { Arrow } from '../parts/symbols';
+
+// These scenes are seen from above. The rescuer kneels at the bottom edge.
+
+const NEAR_ARM: ArmPose = { elbow: [-52, 44], wrist: [-79, 47], isHandFlipped: true };
+const NEAR_LEG: LegPose = { knee: [42, 9], ankle: [82, 9] };
+
+const NEAR_ARM_OUT: Pose = {
+  view: 'front',
+  hip: [0, 0],
+  shoulder: [-50, 0],
+  arms: [NEAR_ARM, { elbow: [-22, -24], wrist: [5, -26] }],
+  legs: [NEAR_LEG, { knee: [42, -9], ankle: [82, -9] }],
+};
+
+const HAND_AT_CHEEK: Pose = {
+  ...NEAR_ARM_OUT,
+  arms: [NEAR_ARM, { elbow: [-37, 8], wrist: [-62, 16], handAngle: 186 }],
+};
+
+const KNEE_BENT: Pose = {
+  ...HAND_AT_CHEEK,
+  legs: [NEAR_LEG, { knee: [28, -40], ankle: [54, -13], footAngle: -20 }],
+};
+
+const ON_SIDE: Pose = {
+  view: 'side',
+  isFlipped: true,
+  hip: [0, 0],
+  shoulder: [-50, 2],
+  arms: [
+    { elbow: [-56, 34], wrist: [-81, 44] },
+    { elbow: [-38, 28], wrist: [-62, 21], handAngle: 186, gesture: 'edge' },
+  ],
+  legs: [
+    { knee: [42, 4], ankle: [82, 0] },
+    { knee: [12, 40], ankle: [52, 36] },
+  ],
+};
+
+const HEAD_TILTED: Pose = { ...ON_SIDE, headTilt: 24 };
+
+function Patient({ pose }: { pose: Pose }): ReactElement {
+  return (
+    <Group x={160} y={108} scale={1.48}>
+      <Box y={8} width={204} height={122} radius={12} color="scenery" />
+      <Person character={ADULT_PATIENT} pose={pose} expression="unconscious" />
+    </Group>
+  );
+}
+
+export function NearArmScene(): ReactElement {
+  return (
+    <>
+      <Patient pose={NEAR_ARM_OUT} />
+      <Arrow from={[160, 150]} via={[146, 182]} to={[106, 184]} color="route" />
+    </>
+  );
+}
+
+export function FarHandScene(): ReactElement {
+  return (
+    <>
+      <Patient pose={HAND_AT_CHEEK} />
+      <Arrow from={[150, 60]} via={[156, 112]} to={[122, 126]} />
+    </>
+  );
+}
+
+export function FarKneeScene(): ReactElement {
+  return (
+    <>
+      <Patient pose={KNEE_BENT} />
+      <Arrow from={[276, 76]} via={[262, 44]} to={[228, 42]} color="route" />
+    </>
+  );
+}
+
+export function RollScene(): ReactElement {
+  return (
+    <>
+      <Patient pose={ON_SIDE} />
+      <ReachingHand skin={VOLUNTEER.skin} x={176} y={188} angle={10} scale={1.7} />
+      <Arrow from={[146, 52]} via={[116, 100]} to={[138, 166]} />
+    </>
+  );
+}
+
+export function TiltHeadScene(): ReactElement {
+  return (
+    <>
+      <Group x={20} y={-100} scale={1.9}>
+        <Patient pose={HEAD_TILTED} />
+      </Group>
+      <Arrow from={[58, 110]} via={[52, 58]} to={[98, 40]} color="route" />
+    </>
+  );
+}
