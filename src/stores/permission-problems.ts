@@ -35,3 +35,19 @@ export function findNotificationProblem({
   const prompt = notifications.permission === 'undetermined' ? 'notifications' : null;
   return { name: 'notifications', prompt, settingsPage: 'notifications' };
 }
+
+/** What keeps a locked phone from measuring its distance to an alert. */
+export function findBackgroundLocationProblem({
+  location,
+}: PermissionsState): PermissionProblem | null {
+  if (location?.background !== 'undetermined' && location?.background !== 'denied') return null;
+  const prompt = location.background === 'undetermined' ? 'backgroundLocation' : null;
+  return { name: 'backgroundLocation', prompt, settingsPage: 'app' };
+}
+
+export function findDoNotDisturbProblem({
+  notifications,
+}: PermissionsState): PermissionProblem | null {
+  if (notifications?.bypassesDoNotDisturb !== false) return null;
+  return { name: 'doNotDisturb', prompt: null, settingsPage: 'doNotDisturb' };
+}

@@ -1,1 +1,1 @@
-export { LoadingView as default } from '@/components/ui/state-view';
+export { NavigateScreen as default } from '@/components/navigate/navigate-screen';

@@ -1,1 +1,1 @@
-export { LoadingView as default } from '@/components/ui/state-view';
+export { RequestScreen as default } from '@/components/request/request-screen';

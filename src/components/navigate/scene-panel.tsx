@@ -1,0 +1,69 @@
+import { formatCoordinates } from '@nearhand/domain/geo';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { FalseAlarmReport } from '@/components/responder/false-alarm-report';
+import { TravelFigures } from '@/components/responder/travel-figures';
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useFormatters } from '@/hooks/use-formatters';
+import type { AcceptedOffer } from '@/stores/responder/offer';
+
+import { AcceptanceNotice } from './acceptance-notice';
+import { AedRow } from './aed-row';
+import { TaskSummary } from './task-summary';
+
+function ReporterCard({ offer: { scene, view } }: { offer: AcceptedOffer }): ReactElement {
+  const { t } = useTranslation();
+  const { formatLeftToRight } = useFormatters();
+  const name = view?.reporterFirstName;
+  const note = view?.note ?? undefined;
+  const positionLabel = t(view ? 'navigate.scenePosition' : 'navigate.approximatePosition');
+  useAnnouncement(note);
+
+  return (
+    <Card className="gap-0 p-0">
+      <View aria-live="polite">
+        {note ? (
+          <View className="border-b border-outline px-4 py-3">
+            <Text variant="caption" color="muted">
+              {t('navigate.note')}
+            </Text>
+            <Text variant="heading">{note}</Text>
+          </View>
+        ) : null}
+      </View>
+      <Row
+        icon={MapPin}
+        label={name ? t('navigate.caller', { name }) : positionLabel}
+        description={formatLeftToRight(formatCoordinates(scene))}
+      />
+    </Card>
+  );
+}
+
+/** Everything below the map, the most important first. It scrolls when it does not fit. */
+export function ScenePanel({ offer }: { offer: AcceptedOffer }): ReactElement {
+  const { scene, view } = offer;
+  const isFetchingAed = view?.response.task === 'aed';
+  const aedRow = <AedRow aeds={view?.aeds ?? []} />;
+  return (
+    <View className="max-h-[58%] border-y border-outline">
+      <ScrollView tabIndex={0}>
+        <View className="w-full max-w-column gap-3 self-center px-4 py-3">
+          <TaskSummary offer={offer} />
+          <AcceptanceNotice offer={offer} />
+          <TravelFigures scene={scene} />
+          {isFetchingAed ? aedRow : null}
+          <ReporterCard offer={offer} />
+          {isFetchingAed ? null : aedRow}
+          {view ? <FalseAlarmReport offer={offer} /> : null}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Siren from 'lucide-react-native/icons/siren';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useTheme } from '@/hooks/use-theme';
+
+/** Below this window height the emblem would push the distance out of view. */
+const EMBLEM_MIN_WINDOW_HEIGHT = 740;
+const EMBLEM_SIZE = 160;
+const EMBLEM_RINGS = [
+  { radius: 80, opacity: 0.1 },
+  { radius: 62, opacity: 0.16 },
+  { radius: 44, opacity: 1 },
+];
+
+const APPEARANCES = {
+  real: { icon: Siren, background: 'emergency', content: 'onEmergency' },
+  test: { icon: FlaskConical, background: 'test', content: 'onTest' },
+} as const;
+
+/** The coloured head of a request: red for a real alert, amber for a test alarm. */
+export function RequestHero({ isTest }: { isTest: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const hasEmblem = height / fontScale >= EMBLEM_MIN_WINDOW_HEIGHT;
+  const { icon, background, content } = APPEARANCES[isTest ? 'test' : 'real'];
+  const title = t(isTest ? 'request.testTitle' : 'request.realTitle');
+  useAnnouncement(title);
+
+  return (
+    <View
+      className="grow items-center justify-center gap-1 p-4"
+      style={{ backgroundColor: colors[background] }}
+    >
+      {hasEmblem ? (
+        <View aria-hidden className="mb-3 items-center justify-center">
+          <Svg width={EMBLEM_SIZE} height={EMBLEM_SIZE}>
+            {EMBLEM_RINGS.map(({ radius, opacity }) => (
+              <Circle
+                key={radius}
+                cx="50%"
+                cy="50%"
+                r={radius}
+                fill={colors[content]}
+                opacity={opacity}
+              />
+            ))}
+          </Svg>
+          <View className="absolute">
+            <Icon as={icon} color={background} size={48} />
+          </View>
+        </View>
+      ) : (
+        <Icon as={icon} color={content} size={32} />
+      )}
+      <View role="alert" aria-live="assertive" className="gap-1 self-stretch">
+        <Text
+          variant={hasEmblem ? 'hero' : 'title'}
+          color={content}
+          align="center"
+          headingLevel={1}
+        >
+          {title}
+        </Text>
+        <Text color={content} align="center">
+          {t(isTest ? 'request.testSummary' : 'request.question')}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { AcceptedOffer, Offer, OpenOffer } from './offer';
+
+export function findOffer(offers: Offer[], incidentId: string): Offer | undefined {
+  return offers.find((offer) => offer.incidentId === incidentId);
+}
+
+export function findAcceptance(offers: Offer[]): AcceptedOffer | undefined {
+  return offers.find((offer) => offer.phase === 'accepted');
+}
+
+export function needsStandDown(offer: Offer): boolean {
+  return offer.phase === 'finished' && offer.needsStandDown;
+}
+
+/** A responder has one active acceptance. Only a real alert displaces one, and only a test's. */
+export function canAcceptOffer(offers: Offer[], offer: OpenOffer): boolean {
+  const acceptance = findAcceptance(offers);
+  return acceptance === undefined || (acceptance.isTest && !offer.isTest);
+}
+
+/** By urgency: real before test, then the acceptance before requests, then in order of receipt. */
+export function listActiveOffers(offers: Offer[]): (OpenOffer | AcceptedOffer)[] {
+  const getRank = ({ isTest, phase }: Offer): number =>
+    (isTest ? 2 : 0) + (phase === 'accepted' ? 0 : 1);
+  return offers
+    .filter((offer) => offer.phase !== 'finished')
+    .sort((first, second) => getRank(first) - getRank(second));
+}
