@@ -89,6 +89,7 @@ describe('refusals', () => {
     ['no content', ' \n', 'The file is empty.'],
     ['only a header', 'lat,lon\n', 'no usable row'],
     ['only private devices', 'lat,lon,access\n52.52,13.405,private', 'no usable row'],
+    ['words in its position column', 'position,N,E\nlobby,52.52,13.405', '--lat COLUMN'],
     ['projected metres', 'x,y\n391779,5820072', 'x 391779, y 5820072 looks like projected metres'],
     ['swapped columns that land abroad', 'lat,lon\n1.44,43.6', 'Somalia as read, and in France'],
     ['swapped columns that land at sea', 'lat,lon\n-3.7,40.4', 'look swapped'],

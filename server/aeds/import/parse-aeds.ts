@@ -73,7 +73,11 @@ export function parseAeds(text: string, options: ParseOptions = {}): ParsedAeds 
   assertNotProjected(numericPositions);
   if (!options.keepOrder) assertNotSwapped(numericPositions);
   if (parsed.devices.length === 0) {
-    throw new UsageError(`The file has no usable row. ${describeSkippedRows(parsed)}`);
+    const hint =
+      parsed.invalidPositionCount === 0
+        ? ''
+        : '\nIf the positions are in other columns, name them with --lat COLUMN --lon COLUMN.';
+    throw new UsageError(`The file has no usable row. ${describeSkippedRows(parsed)}${hint}`);
   }
   return parsed;
 }
