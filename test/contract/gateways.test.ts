@@ -111,6 +111,7 @@ describeContract('with gateways', (api) => {
 
     test('the audience gets the end', async () => {
       const { reporter, responder, id } = await api.createOffer();
+      await waitForPush(responder, 'alert');
       await reporter.cancelIncident(id);
       const push = await waitForPush(responder, 'ended');
       expect(push).toEqual({ kind: 'ended', incidentId: id, status: 'cancelled' });

@@ -35,6 +35,12 @@ describeContract('profile', (api) => {
       expect(profile.responderCountry).toBeNull();
     });
 
+    test('a country is not stored while the switch is off', async () => {
+      const user = await api.createUser();
+      const profile = await user.send('PATCH', '/me', { responderCountry: 'DE' });
+      expect(profile.responderCountry).toBeNull();
+    });
+
     test('a push endpoint belongs to one account at a time', async () => {
       const previousOwner = await api.createUser();
       await api.createUser({ pushEndpoint: previousOwner.pushEndpoint });

@@ -57,7 +57,7 @@ export function updateProfile(
     user.pushSessionToken = token;
   }
   Object.assign(user, patch);
-  if (patch.isResponder === false) user.responderCountry = null;
+  if (!user.isResponder) user.responderCountry = null;
   if ('isResponder' in patch || 'responderCountry' in patch) refreshSnapshots(state, user);
 }
 
