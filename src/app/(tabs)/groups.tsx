@@ -1,1 +1,1 @@
-export { LoadingView as default } from '@/components/ui/state-view';
+export { GroupsScreen as default } from '@/components/groups/groups-screen';

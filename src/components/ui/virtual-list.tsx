@@ -8,7 +8,7 @@ import { FOCUSED_FIELD_MARGIN } from './screen';
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 };
 
 function renderScrollView(props: ScrollViewProps): ReactElement {
-  return <KeyboardAwareScrollView bottomOffset={FOCUSED_FIELD_MARGIN} {...props} />;
+  return <KeyboardAwareScrollView tabIndex={0} bottomOffset={FOCUSED_FIELD_MARGIN} {...props} />;
 }
 
 interface VirtualListProps<Item> extends FlashListProps<Item> {
