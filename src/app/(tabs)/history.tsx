@@ -1,1 +1,1 @@
-export { LoadingView as default } from '@/components/ui/state-view';
+export { HistoryScreen as default } from '@/components/history/history-screen';

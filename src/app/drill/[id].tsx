@@ -1,1 +1,1 @@
-export { LoadingView as default } from '@/components/ui/state-view';
+export { DrillScreen as default } from '@/components/history/drill-screen';
