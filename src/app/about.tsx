@@ -1,1 +1,1 @@
-export { LoadingView as default } from '@/components/ui/state-view';
+export { AboutScreen as default } from '@/components/about/about-screen';

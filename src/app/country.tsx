@@ -1,1 +1,1 @@
-export { LoadingView as default } from '@/components/ui/state-view';
+export { CountryScreen as default } from '@/components/settings/country-screen';

@@ -1,1 +1,1 @@
-export { LoadingView as default } from '@/components/ui/state-view';
+export { DonateScreen as default } from '@/components/donate/donate-screen';

@@ -1,1 +1,1 @@
-export { LoadingView as default } from '@/components/ui/state-view';
+export { TestNumberScreen as default } from '@/components/settings/test-number-screen';

@@ -1,1 +1,1 @@
-export { LoadingView as default } from '@/components/ui/state-view';
+export { SettingsScreen as default } from '@/components/settings/settings-screen';

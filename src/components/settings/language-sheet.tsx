@@ -19,9 +19,9 @@ export function LanguageSheet(sheet: LanguageSheetProps): ReactElement {
   const selectedLanguage = usePreference('language');
   return (
     <ChoiceSheet
-      title={t('settings.language')}
+      title={t('settings.language.label')}
       options={[
-        { value: 'system', label: t('settings.systemOption') },
+        { value: 'system', label: t('settings.language.system') },
         ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
       ]}
       selectedValue={selectedLanguage}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { ConfirmRequestSheet } from '@/components/ui/confirm-request-sheet';
+import { useRuntime } from '@/hooks/use-runtime';
+import { runSafely } from '@/services/logger';
+import { isTestAlarm } from '@/stores/alert/running-alert';
+import { findAcceptance } from '@/stores/responder/offer-selectors';
+
+export type SessionEnd = 'signOut' | 'deleteAccount';
+
+interface EndSessionSheetProps {
+  action: SessionEnd;
+  onClose: () => void;
+}
+
+/** Confirms Sign out or Delete account, and first stands down whoever relies on this user. */
+export function EndSessionSheet({ action, onClose }: EndSessionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { alert, api, responder, services, session } = useRuntime();
+  const runningAlert = useStore(alert.state, (state) => state.alert);
+  const acceptance = useStore(responder.state, ({ offers }) => findAcceptance(offers));
+
+  const paragraphs: string[] = [];
+  if (runningAlert !== null) {
+    paragraphs.push(
+      t(isTestAlarm(runningAlert) ? 'settings.runningTestAlarm' : 'settings.runningAlert'),
+    );
+  }
+  if (acceptance !== undefined) paragraphs.push(t('settings.activeAcceptance'));
+  paragraphs.push(t(`settings.${action}.message`));
+
+  async function endSession(): Promise<void> {
+    await alert.endAlert('cancel');
+    if (acceptance !== undefined) {
+      // Sent directly, because the responder's outbox is erased with the session.
+      await runSafely(services.logger, 'withdraw_failed', () =>
+        api.incidents.sendResponse(acceptance.incidentId, 'withdraw'),
+      );
+    }
+    await session[action]();
+  }
+
+  return (
+    <ConfirmRequestSheet
+      title={t(`settings.${action}.title`)}
+      message={paragraphs.join('\n\n')}
+      confirmLabel={t(`settings.${action}.confirm`)}
+      onConfirm={endSession}
+      onClose={onClose}
+    />
+  );
+}
