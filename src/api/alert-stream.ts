@@ -2,6 +2,7 @@ import { type ServerEvent, serverEventSchema } from '@nearhand/domain/contract/a
 import { STREAM_HEARTBEAT_INTERVAL_MS } from '@nearhand/domain/limits';
 import { createParser, type EventSourceMessage } from 'eventsource-parser';
 
+import { isSessionRejection } from './api-error';
 import { type ApiDependencies, buildAuthorizationHeader, REQUEST_TIMEOUT_MS } from './client';
 
 /** A dead mobile connection reports no error; a missed heartbeat is the only sign of it. */
@@ -43,7 +44,9 @@ export function openAlertStream(
     const token = await credentials.getToken();
     const headers = { Accept: 'text/event-stream', ...buildAuthorizationHeader(token) };
     const response = await network.fetch(`${network.apiUrl}/alerts`, { headers, signal });
-    if (response.status === 401) credentials.reportRejectedToken(token);
+    if (!response.ok && isSessionRejection(response.status, await response.json())) {
+      credentials.reportRejectedToken(token);
+    }
     if (!response.ok || response.body === null) return;
 
     const parser = createParser({ onEvent: handleMessage });

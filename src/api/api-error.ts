@@ -36,3 +36,8 @@ export function ignoreNotFound(error: unknown): void {
 export function isNotFound(error: unknown): boolean {
   return error instanceof ApiError && error.status === 404;
 }
+
+/** A 401 from a proxy must not sign the user out, so the body is checked too. */
+export function isSessionRejection(status: number, body: unknown): boolean {
+  return status === 401 && createResponseError(status, body).code === 'unauthorized';
+}

@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import { type Clock, resolveWithin } from '@/lib/clock';
 import type { Network } from '@/services/network';
 
-import { createResponseError, createUnreachableError } from './api-error';
+import { createResponseError, createUnreachableError, isSessionRejection } from './api-error';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -26,7 +26,7 @@ interface ApiRequest<Result> {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
   path: string;
   body?: object;
-  /** Validates the response body. Omit it to ignore the body. */
+  /** Validates the response body. Omit it for a route that answers 204. */
   schema?: z.ZodType<Result>;
   /** Sends no token. */
   isPublic?: boolean;
@@ -55,7 +55,7 @@ export function createClient({ clock, credentials, network }: ApiDependencies): 
     const token = isPublic ? null : await credentials.getToken();
     const headers = buildAuthorizationHeader(token);
     const response = await http.request({ method, url: path, data: body, headers, signal });
-    if (response.status === 401 && !isPublic) credentials.reportRejectedToken(token);
+    if (isSessionRejection(response.status, response.data)) credentials.reportRejectedToken(token);
     return response;
   }
 
@@ -72,10 +72,10 @@ export function createClient({ clock, credentials, network }: ApiDependencies): 
       throw createUnreachableError();
     }
     if (response.status >= 300) throw createResponseError(response.status, response.data);
-    if (request.schema === undefined) return undefined as Result;
+    if (request.schema === undefined && response.status === 204) return undefined as Result;
 
-    const parsedBody = request.schema.safeParse(response.data);
-    if (!parsedBody.success) throw createUnreachableError();
+    const parsedBody = request.schema?.safeParse(response.data);
+    if (!parsedBody?.success) throw createUnreachableError();
     return parsedBody.data;
   };
 }
