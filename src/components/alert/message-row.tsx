@@ -59,7 +59,7 @@ export function MessageRow({ alert }: { alert: RunningAlert }): ReactElement {
         <LinkRow
           icon={STATUS_ICONS[status]}
           label={statusText}
-          description={`${t('alert.position.describe')} ${conditionText}`.trim()}
+          description={`${t('alert.position.describe')}\n${conditionText}`.trim()}
           onPress={() => setIsSheetOpen(true)}
         />
       </View>

@@ -12,6 +12,12 @@ import { StateView } from '@/components/ui/state-view';
 import { useCallTarget } from '@/hooks/use-call-target';
 import { useRuntime } from '@/hooks/use-runtime';
 
+/** Without initial metrics, the provider renders nothing until the platform has measured. */
+const EMPTY_METRICS = {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
 /** Replaces the navigator after a render error. The stores, and a running alert, carry on. */
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +33,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement
     </>
   );
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics ?? EMPTY_METRICS}>
       <Screen banner={isTest ? <TestBanner /> : null} footer={footer}>
         <StateView
           icon={TriangleAlert}

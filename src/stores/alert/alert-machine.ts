@@ -28,6 +28,7 @@ export type AlertEvent =
   | { type: 'currentFixFailed' }
   | { type: 'positionUnavailable'; problem: LocationProblem }
   | { type: 'positionFound'; position: AlertPosition; countryResolution: CountryResolution }
+  | { type: 'countryEstimated'; countryResolution: CountryResolution }
   | { type: 'bordersSettled' }
   | { type: 'countryResolved'; countryResolution: CountryResolution }
   | { type: 'uploadStarted' }
@@ -101,6 +102,13 @@ function computeChanges(alert: RunningAlert, event: AlertEvent, now: number): Al
         countryResolution: event.countryResolution,
         schedule: { locate: undefined, adoptLastKnownFix: undefined, resolveCountry: now },
       };
+
+    // A fix that is too old to send yet can already pick the number.
+    case 'countryEstimated': {
+      const { countryResolution } = event;
+      const isImprovement = alert.call === null || countryResolution.source === 'position';
+      return alert.position === null && isImprovement ? { countryResolution } : {};
+    }
 
     case 'bordersSettled':
       return { schedule: { openDialer: advanceStep('openDialer', now + DIAL_UPLOAD_DELAY_MS) } };

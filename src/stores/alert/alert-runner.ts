@@ -110,6 +110,9 @@ export function startAlertRunner(
 
   const subscriptions = [
     core.position.state.subscribe(locator.adoptKeptFix),
+    core.country.state.subscribe(({ resolved }) =>
+      dispatch({ type: 'countryEstimated', countryResolution: resolved }),
+    ),
     network.onReconnect(() => dispatch({ type: 'connectionRestored' })),
     lifecycle.onChange((isForeground) =>
       dispatch({ type: isForeground ? 'connectionRestored' : 'appLeftForeground' }),

@@ -72,7 +72,15 @@ export function createIncidentSync(
   }
 
   async function refreshIncident(): Promise<void> {
-    await applyRequest(api.incidents.getReporterView).catch(reportFailure);
+    const { composer, incident } = getAlert();
+    const hasUnreportedText =
+      composer?.result === 'sent' && composer.hasPosition && incident?.smsStatus !== 'sent';
+    // The report is answered with the incident too, so it takes the place of this refresh.
+    await applyRequest((id) =>
+      hasUnreportedText
+        ? api.incidents.reportComposerResult(id, 'sent')
+        : api.incidents.getReporterView(id),
+    ).catch(reportFailure);
   }
 
   return {

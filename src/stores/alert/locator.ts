@@ -58,6 +58,7 @@ export function createLocator(core: Core, { getAlert, dispatch }: AlertHandle): 
       adoptFix(hasSearchFailed ? USABLE_FIX_MAX_AGE_MS : CURRENT_FIX_MAX_AGE_MS);
     },
     async locate() {
+      void country.loadBorders();
       // Both results reach `adoptKeptFix` through the position store, also when they come late.
       const lastKnownLookup = position.loadLastKnownFix();
       const outcome = await position.refreshFix();

@@ -50,11 +50,6 @@ export function createMessenger(
       type: 'composerChanged',
       composer: keepsEarlierResult ? alert.composer : { result: result ?? 'failed', hasPosition },
     });
-    if (result === 'sent' && hasPosition && getAlert().incident !== null) {
-      await runSafely(logger, 'composer_report_failed', () =>
-        applyRequest((incidentId) => api.incidents.reportComposerResult(incidentId, result)),
-      );
-    }
   }
 
   async function retryMessage(): Promise<void> {

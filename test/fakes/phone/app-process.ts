@@ -8,10 +8,11 @@ import { applyBehavior, type Device } from './device';
 /** One run of the app. Its timers freeze in the background; once killed, nothing reaches it. */
 export function createAppProcess(device: Device, worldClock: Clock, isForeground: boolean) {
   const frozenCallbacks = new Set<() => void>();
+  let isKilled = false;
 
   const appProcess = {
     isForeground,
-    abortController: new AbortController(),
+    connections: [] as AbortController[],
     /** The tap that started the app, until a listener has taken it. */
     launchTarget: null as NotificationTarget | null,
     events: {
@@ -22,7 +23,11 @@ export function createAppProcess(device: Device, worldClock: Clock, isForeground
       settingsChange: createEmitter(),
       tap: createEmitter<NotificationTarget>(),
     },
-    isKilled: () => appProcess.abortController.signal.aborted,
+    isKilled: () => isKilled,
+    kill() {
+      isKilled = true;
+      appProcess.connections.forEach((connection) => connection.abort());
+    },
     clock: {
       now: () => worldClock.now() + device.clockOffsetMs,
       setTimer(delayMs: number, callback: () => void) {

@@ -38,7 +38,7 @@ export function createFakePhone(
       });
       await clock.advance(0);
     },
-    kill: () => appProcess?.abortController.abort(),
+    kill: () => appProcess?.kill(),
     async setForeground(isForeground: boolean) {
       appProcess.setForeground(isForeground);
       await clock.advance(0);

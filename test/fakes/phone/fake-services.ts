@@ -90,9 +90,8 @@ function createFakeNetwork(device: Device, appProcess: AppProcess, server: FakeS
 
       // The connection closes when the app aborts the request or is killed.
       const connection = new AbortController();
-      for (const signal of [init.signal, appProcess.abortController.signal]) {
-        signal?.addEventListener('abort', () => connection.abort());
-      }
+      init.signal?.addEventListener('abort', () => connection.abort());
+      appProcess.connections.push(connection);
       const response = await server.fetch(url, { ...init, signal: connection.signal });
       await appProcess.simulateCall('response');
       return response;
