@@ -5,19 +5,12 @@ import type { ExpoConfig } from 'expo/config';
 
 import packageJson from '../package.json';
 import { COLORS } from '../src/lib/theme/colors';
+import { BLOCKED_ANDROID_PERMISSIONS } from './blocked-permissions';
 import { listPlugins } from './plugins';
 import { withoutBackgroundFetch } from './without-background-fetch';
 
 const APPLICATION_ID = 'org.nearhand.app';
 const NATIVE_TRANSLATIONS_DIRECTORY = 'src/translations/native';
-
-/** Requested by Expo's template or by a library, for features that the app does not use. */
-const BLOCKED_ANDROID_PERMISSIONS = [
-  'android.permission.ACCESS_WIFI_STATE',
-  'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.SYSTEM_ALERT_WINDOW',
-  'android.permission.WRITE_EXTERNAL_STORAGE',
-];
 
 function listLocales(rootDirectory: string): ExpoConfig['locales'] {
   const fileNames = readdirSync(path.join(__dirname, '..', NATIVE_TRANSLATIONS_DIRECTORY));

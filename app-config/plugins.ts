@@ -8,6 +8,7 @@ import englishTexts from '../src/translations/native/en.json';
 export function listPlugins(assetsDirectory: string): ExpoConfig['plugins'] {
   const splashImage = `${assetsDirectory}/images/splash-icon.png`;
   return [
+    '@rnmapbox/maps',
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },

@@ -17,5 +17,6 @@ export function runExpoCommand(
     env: BUILD_ENVIRONMENT,
     encoding: 'utf8',
     maxBuffer: Infinity,
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
 }
