@@ -1,14 +1,14 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { createMetronomeStore, type MetronomeStore } from '@/stores/metronome';
+import { createMetronomeStore, type MetronomeMode, type MetronomeStore } from '@/stores/metronome';
 
 import { useRuntime } from './use-runtime';
 
 /** A metronome that stops when the calling screen loses the focus. */
-export function useMetronome(): MetronomeStore {
+export function useMetronome(initialMode: MetronomeMode): MetronomeStore {
   const { services } = useRuntime();
-  const [metronome] = useState(() => createMetronomeStore(services));
+  const [metronome] = useState(() => createMetronomeStore(services, initialMode));
 
   useFocusEffect(
     useCallback(() => {

@@ -16,7 +16,7 @@ const BEATS_PER_CYCLE = {
   withBreaths: COMPRESSIONS_PER_CYCLE + SILENT_BEATS_PER_CYCLE,
 };
 
-type MetronomeMode = keyof typeof BEATS_PER_CYCLE;
+export type MetronomeMode = keyof typeof BEATS_PER_CYCLE;
 
 export interface MetronomeState {
   mode: MetronomeMode;
@@ -39,10 +39,9 @@ export function createMetronomeStore({
   clock,
   haptics,
   sounds,
-}: Pick<Services, 'clock' | 'haptics' | 'sounds'>): MetronomeStore {
+}: Pick<Services, 'clock' | 'haptics' | 'sounds'>, initialMode: MetronomeMode): MetronomeStore {
   const state = createStore<MetronomeState>(() => ({
-    mode: 'continuous',
-    isMuted: false,
+    mode: initialMode, isMuted: false,
     phase: 'stopped',
     compressionCount: 0,
   }));

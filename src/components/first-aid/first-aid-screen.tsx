@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { navigateBack } from '@/lib/navigation';
 
 import { DispatcherReminder } from './dispatcher-reminder';
-import { CPR_TOPICS, DEFIBRILLATOR_TOPIC, OTHER_TOPICS } from './first-aid-topics';
+import { OTHER_TOPICS, RESUSCITATION_TOPICS } from './first-aid-topics';
 import { MetronomeButton } from './metronome-button';
 import { TopicList } from './topic-list';
 
@@ -17,9 +17,9 @@ export function FirstAidScreen(): ReactElement {
       banner={<DispatcherReminder />}
       title={t('firstAid.title')}
       onBack={navigateBack}
-      footer={<MetronomeButton variant="primary" />}
+      footer={<MetronomeButton mode="continuous" variant="primary" />}
     >
-      <TopicList title={t('firstAid.cprHeading')} topics={[...CPR_TOPICS, DEFIBRILLATOR_TOPIC]} />
+      <TopicList title={t('firstAid.cprHeading')} topics={RESUSCITATION_TOPICS} />
       <TopicList title={t('firstAid.otherHeading')} topics={OTHER_TOPICS} />
       <Text variant="caption" color="muted">
         {t('firstAid.basis')}

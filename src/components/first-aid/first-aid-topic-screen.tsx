@@ -7,15 +7,10 @@ import { UnknownGuideScreen } from '@/components/slides/unknown-guide-screen';
 import { useScreenAwake } from '@/hooks/use-screen-awake';
 import { navigateBack } from '@/lib/navigation';
 
+import { CprLinks } from './cpr-links';
 import { DispatcherReminder } from './dispatcher-reminder';
-import { CPR_TOPICS, FIRST_AID_TOPICS } from './first-aid-topics';
+import { FIRST_AID_TOPICS } from './first-aid-topics';
 import { MetronomeButton } from './metronome-button';
-import { TopicList } from './topic-list';
-
-const STEP_LINKS = {
-  metronome: <MetronomeButton variant="secondary" />,
-  cprTopics: <TopicList topics={CPR_TOPICS} />,
-};
 
 export function FirstAidTopicScreen(): ReactElement {
   const { t } = useTranslation();
@@ -31,13 +26,18 @@ export function FirstAidTopicScreen(): ReactElement {
       banner={<DispatcherReminder />}
       title={t(`firstAid.topics.${topic.id}.title`)}
       onBack={navigateBack}
-      slides={topic.steps.map(({ name, scene, link }) => ({
+      slides={topic.steps.map(({ name, scene, linksToCpr }) => ({
         scene,
         title: t(`firstAid.steps.${name}.title`),
         text: t(`firstAid.steps.${name}.text`),
-        details: link ? STEP_LINKS[link] : null,
+        details: linksToCpr ? <CprLinks /> : null,
       }))}
       finishAction={{ label: t('instructions.slides.done'), onPress: navigateBack }}
+      secondaryActions={
+        topic.metronomeMode ? (
+          <MetronomeButton mode={topic.metronomeMode} variant="secondary" />
+        ) : null
+      }
     />
   );
 }

@@ -14,7 +14,7 @@ import {
   AbdominalThrustsScene,
   BackBlowsScene,
   CoughScene,
-  InfantChestThrustsScene,
+  InfantBackBlowsScene,
   NoFingerSweepScene,
 } from '@/components/illustrations/first-aid/choking-scenes';
 import {
@@ -36,25 +36,28 @@ import {
   RollScene,
   TiltHeadScene,
 } from '@/components/illustrations/first-aid/recovery-scenes';
+import type { MetronomeMode } from '@/stores/metronome';
 import type translations from '@/translations/en/first-aid.json';
 
 interface FirstAidStep {
   name: keyof typeof translations.steps;
   scene: ReactElement;
-  /** The screens that the step links to. */
-  link?: 'metronome' | 'cprTopics';
+  linksToCpr?: boolean;
 }
 
 export interface FirstAidTopic {
   /** Also the route parameter. */
   id: keyof typeof translations.topics;
   thumbnail: ReactElement;
+  /** Offers the metronome on every step, in this mode. */
+  metronomeMode?: MetronomeMode;
   steps: FirstAidStep[];
 }
 
 export const CPR_TOPICS: FirstAidTopic[] = [
   {
     id: 'adult-cpr',
+    metronomeMode: 'continuous',
     thumbnail: <CompressionsScene ageGroup="adult" />,
     steps: [
       { name: 'checkResponse', scene: <CheckResponseScene ageGroup="adult" /> },
@@ -64,13 +67,13 @@ export const CPR_TOPICS: FirstAidTopic[] = [
       {
         name: 'adultCompressions',
         scene: <CompressionsScene ageGroup="adult" />,
-        link: 'metronome',
       },
-      { name: 'adultCycle', scene: <BreathsScene ageGroup="adult" />, link: 'metronome' },
+      { name: 'adultCycle', scene: <BreathsScene ageGroup="adult" /> },
     ],
   },
   {
     id: 'child-cpr',
+    metronomeMode: 'withBreaths',
     thumbnail: <CompressionsScene ageGroup="child" />,
     steps: [
       { name: 'checkResponse', scene: <CheckResponseScene ageGroup="child" /> },
@@ -80,36 +83,39 @@ export const CPR_TOPICS: FirstAidTopic[] = [
       {
         name: 'childCompressions',
         scene: <CompressionsScene ageGroup="child" />,
-        link: 'metronome',
       },
-      { name: 'childCycle', scene: <BreathsScene ageGroup="child" />, link: 'metronome' },
+      { name: 'childCycle', scene: <BreathsScene ageGroup="child" /> },
     ],
   },
   {
     id: 'infant-cpr',
+    metronomeMode: 'withBreaths',
     thumbnail: <InfantCompressionsScene />,
     steps: [
       { name: 'checkResponse', scene: <CheckResponseScene ageGroup="infant" /> },
       { name: 'call', scene: <SpeakerCallScene ageGroup="infant" /> },
       { name: 'checkChildBreathing', scene: <CheckBreathingScene ageGroup="infant" /> },
       { name: 'firstBreaths', scene: <BreathsScene ageGroup="infant" /> },
-      { name: 'infantCompressions', scene: <InfantCompressionsScene />, link: 'metronome' },
-      { name: 'childCycle', scene: <BreathsScene ageGroup="infant" />, link: 'metronome' },
+      { name: 'infantCompressions', scene: <InfantCompressionsScene /> },
+      { name: 'childCycle', scene: <BreathsScene ageGroup="infant" /> },
     ],
   },
 ];
 
-export const DEFIBRILLATOR_TOPIC: FirstAidTopic = {
+const DEFIBRILLATOR_TOPIC: FirstAidTopic = {
   id: 'defibrillator',
+  metronomeMode: 'continuous',
   thumbnail: <SwitchOnScene />,
   steps: [
     { name: 'switchOn', scene: <SwitchOnScene /> },
     { name: 'adultPads', scene: <AdultPadsScene /> },
     { name: 'childPads', scene: <ChildPadsScene /> },
     { name: 'standClear', scene: <StandClearScene /> },
-    { name: 'resume', scene: <CompressionsScene ageGroup="adult" />, link: 'metronome' },
+    { name: 'resume', scene: <CompressionsScene ageGroup="adult" /> },
   ],
 };
+
+export const RESUSCITATION_TOPICS = [...CPR_TOPICS, DEFIBRILLATOR_TOPIC];
 
 export const OTHER_TOPICS: FirstAidTopic[] = [
   {
@@ -119,9 +125,18 @@ export const OTHER_TOPICS: FirstAidTopic[] = [
       { name: 'cough', scene: <CoughScene /> },
       { name: 'backBlows', scene: <BackBlowsScene /> },
       { name: 'abdominalThrusts', scene: <AbdominalThrustsScene /> },
-      { name: 'infantThrusts', scene: <InfantChestThrustsScene /> },
       { name: 'noFingerSweep', scene: <NoFingerSweepScene /> },
-      { name: 'chokingCpr', scene: <CompressionsScene ageGroup="adult" />, link: 'cprTopics' },
+      { name: 'chokingCpr', scene: <CompressionsScene ageGroup="adult" />, linksToCpr: true },
+    ],
+  },
+  {
+    id: 'infant-choking',
+    thumbnail: <InfantBackBlowsScene />,
+    steps: [
+      { name: 'infantBackBlows', scene: <InfantBackBlowsScene /> },
+      { name: 'infantThrusts', scene: <InfantCompressionsScene /> },
+      { name: 'noFingerSweep', scene: <NoFingerSweepScene /> },
+      { name: 'chokingCpr', scene: <BreathsScene ageGroup="infant" />, linksToCpr: true },
     ],
   },
   {
@@ -142,9 +157,9 @@ export const OTHER_TOPICS: FirstAidTopic[] = [
       { name: 'farHand', scene: <FarHandScene /> },
       { name: 'farKnee', scene: <FarKneeScene /> },
       { name: 'roll', scene: <RollScene /> },
-      { name: 'tiltHead', scene: <TiltHeadScene />, link: 'cprTopics' },
+      { name: 'tiltHead', scene: <TiltHeadScene />, linksToCpr: true },
     ],
   },
 ];
 
-export const FIRST_AID_TOPICS = [...CPR_TOPICS, DEFIBRILLATOR_TOPIC, ...OTHER_TOPICS];
+export const FIRST_AID_TOPICS = [...RESUSCITATION_TOPICS, ...OTHER_TOPICS];

@@ -5,14 +5,21 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 
-export function MetronomeButton({ variant }: { variant: 'primary' | 'secondary' }): ReactElement {
+import type { MetronomeMode } from '@/stores/metronome';
+
+interface MetronomeButtonProps {
+  mode: MetronomeMode;
+  variant: 'primary' | 'secondary';
+}
+
+export function MetronomeButton({ mode, variant }: MetronomeButtonProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Button
       label={t('metronome.title')}
       icon={HeartPulse}
       variant={variant}
-      onPress={() => router.navigate('/metronome')}
+      onPress={() => router.navigate({ pathname: '/metronome', params: { mode } })}
     />
   );
 }

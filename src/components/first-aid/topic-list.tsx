@@ -10,7 +10,7 @@ export function TopicList({
   title,
   topics,
 }: {
-  title?: string;
+  title: string;
   topics: FirstAidTopic[];
 }): ReactElement {
   const { t } = useTranslation();

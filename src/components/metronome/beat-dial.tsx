@@ -39,7 +39,7 @@ function usePulse(compressionCount: number): Animated.Value {
 function DotRing({ mode, compressionCount }: BeatDialProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
+    <Svg width="100%" height="100%" viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
       {DOT_CENTERS.map(([x, y], index) => {
         const isActive =
           mode === 'continuous' ? index === compressionCount - 1 : index < compressionCount;

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
@@ -23,7 +24,8 @@ import { BeatDial } from './beat-dial';
 
 export function MetronomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const metronome = useMetronome();
+  const parameters = useLocalSearchParams<{ mode?: string }>();
+  const metronome = useMetronome(parameters.mode === 'withBreaths' ? 'withBreaths' : 'continuous');
   const { mode, isMuted, phase, compressionCount } = useStore(metronome.state);
   const isStopped = phase === 'stopped';
   const status = t(`metronome.phase.${phase}`);

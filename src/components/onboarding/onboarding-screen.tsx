@@ -6,6 +6,7 @@ import { Wordmark } from '@/components/brand/wordmark';
 import { SignedOutActions } from '@/components/call/signed-out-actions';
 import { PermissionsScene } from '@/components/illustrations/app/phone-scenes';
 import { AmbulanceScene, HelpNearbyScene } from '@/components/illustrations/app/street-scenes';
+import { LanguageButton } from '@/components/sign-in/language-button';
 import type { Slide } from '@/components/slides/slide-content';
 import { SlideScreen } from '@/components/slides/slide-screen';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -15,7 +16,12 @@ import { PermissionList } from './permission-list';
 const STEPS = [
   { name: 'purpose', scene: <HelpNearbyScene /> },
   { name: 'disclaimer', scene: <AmbulanceScene /> },
-  { name: 'permissions', scene: <PermissionsScene />, details: <PermissionList /> },
+  {
+    name: 'permissions',
+    scene: <PermissionsScene />,
+    details: <PermissionList />,
+    isSceneOptional: true,
+  },
 ] as const;
 
 export function OnboardingScreen(): ReactElement {
@@ -30,8 +36,11 @@ export function OnboardingScreen(): ReactElement {
   return (
     <SlideScreen
       banner={
-        <View accessible role="heading" aria-level={1} className="h-14 items-center justify-center">
-          <Wordmark />
+        <View className="min-h-14 w-full max-w-column flex-row flex-wrap items-center justify-between self-center px-4">
+          <View accessible role="heading" aria-level={1}>
+            <Wordmark />
+          </View>
+          <LanguageButton />
         </View>
       }
       slides={slides}

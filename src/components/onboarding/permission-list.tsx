@@ -26,23 +26,21 @@ const PERMISSIONS = {
 interface ReasonRowProps {
   name: keyof typeof PERMISSIONS | 'telephony';
   icon: LucideIcon;
-  isGranted?: boolean;
+  /** Stands at the trailing edge of the title. */
+  status?: ReactNode;
   children?: ReactNode;
 }
 
-function ReasonRow({ name, icon, isGranted, children }: ReasonRowProps): ReactElement {
+function ReasonRow({ name, icon, status, children }: ReasonRowProps): ReactElement {
   const { t } = useTranslation();
-  const title = t(`onboarding.permissions.${name}.title`);
-  const grantedLabel = t('onboarding.permissions.granted');
-  useAnnouncement(isGranted ? `${title}: ${grantedLabel}` : undefined);
   return (
-    <View className="gap-2 p-3">
+    <View className="gap-1 p-3">
       <View aria-live="polite" className="flex-row flex-wrap items-center gap-2">
         <Icon as={icon} color="muted" size={20} />
         <Text variant="label" className="grow">
-          {title}
+          {t(`onboarding.permissions.${name}.title`)}
         </Text>
-        {isGranted ? <Badge label={grantedLabel} tone="success" icon={Check} /> : null}
+        {status}
       </View>
       <Text variant="caption" color="muted">
         {t(`onboarding.permissions.${name}.reason`)}
@@ -60,27 +58,35 @@ function PermissionRow({ name }: { name: keyof typeof PERMISSIONS }): ReactEleme
   const [hasAsked, setHasAsked] = useState(false);
   const { icon, findProblem } = PERMISSIONS[name];
   const problem = findProblem(state);
+  const isGranted = state[name] !== null && problem === null;
+  const grantedLabel = t('onboarding.permissions.granted');
+  useAnnouncement(hasAsked && isGranted ? grantedLabel : undefined);
 
   async function requestPermission(): Promise<void> {
     await permissions.requestPermission(name);
     setHasAsked(true);
   }
 
-  if (problem === null)
-    return <ReasonRow name={name} icon={icon} isGranted={state[name] !== null} />;
-  return (
-    <ReasonRow name={name} icon={icon}>
-      {hasAsked || problem.prompt === null ? (
+  if (problem === null) {
+    const badge = <Badge label={grantedLabel} tone="success" icon={Check} />;
+    return <ReasonRow name={name} icon={icon} status={isGranted ? badge : null} />;
+  }
+  if (hasAsked || problem.prompt === null) {
+    return (
+      <ReasonRow name={name} icon={icon}>
         <PermissionNotice problem={problem} />
-      ) : (
-        <Button
-          label={t(`onboarding.permissions.${name}.allow`)}
-          variant="secondary"
-          onPress={requestPermission}
-        />
-      )}
-    </ReasonRow>
+      </ReasonRow>
+    );
+  }
+  const allowButton = (
+    <Button
+      label={t('permissions.allow')}
+      accessibilityLabel={t(`onboarding.permissions.${name}.allow`)}
+      variant="secondary"
+      onPress={requestPermission}
+    />
   );
+  return <ReasonRow name={name} icon={icon} status={allowButton} />;
 }
 
 export function PermissionList(): ReactElement {

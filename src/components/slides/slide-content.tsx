@@ -13,9 +13,17 @@ export interface Slide {
   text: string;
   /** Controls or notes below the text. */
   details?: ReactNode;
+  /** Lets a short window leave the picture out, to make room for `details`. */
+  isSceneOptional?: boolean;
 }
 
-export function SlideContent({ scene, title, text, details }: Slide): ReactElement {
+export function SlideContent({
+  scene,
+  title,
+  text,
+  details,
+  isSceneOptional,
+}: Slide): ReactElement {
   const { width, height } = useWindowDimensions();
   const isCompact = height <= MAX_COMPACT_WINDOW_HEIGHT;
   useAnnouncement(`${title}. ${text}`);
@@ -25,9 +33,11 @@ export function SlideContent({ scene, title, text, details }: Slide): ReactEleme
     <View
       className={`w-full max-w-column grow self-center px-4 pb-2 ${isCompact ? 'gap-3' : 'gap-5'}`}
     >
-      <View className="min-h-32 grow" style={{ maxHeight: Math.min(0.75 * width, 0.4 * height) }}>
-        <Picture>{scene}</Picture>
-      </View>
+      {isCompact && isSceneOptional ? null : (
+        <View className="min-h-32 grow" style={{ maxHeight: Math.min(0.85 * width, 0.4 * height) }}>
+          <Picture>{scene}</Picture>
+        </View>
+      )}
       <View aria-live="polite" className={isCompact ? 'gap-1' : 'gap-2'}>
         <Text variant={isCompact ? 'title' : 'hero'} align="center" headingLevel={2}>
           {title}

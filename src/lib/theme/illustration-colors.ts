@@ -3,7 +3,8 @@ import { COLORS, type ColorScheme } from './colors';
 const LIGHT_COLORS = {
   backdrop: '#E6EDF5',
   halo: '#F3F7FB',
-  scenery: '#D3DEEB',
+  skyline: '#DBE4F0',
+  scenery: '#D0DCEA',
   foliage: '#B7D6C6',
   /** Translucent, for outlines and for parts that are turned away from the light. */
   shade: '#1E293B26',
@@ -45,7 +46,8 @@ const DARK_COLORS: IllustrationColors = {
   ...LIGHT_COLORS,
   backdrop: '#293548',
   halo: '#36455C',
-  scenery: '#435470',
+  skyline: '#3C4C66',
+  scenery: '#455773',
   foliage: '#3D6660',
   shade: '#0B122033',
   guide: COLORS.dark.primary,

@@ -78,9 +78,9 @@ export function SayPositionScene(): ReactElement {
   return (
     <>
       <CallerOnPhone />
-      <SpeechBubble x={240} y={68} scale={1.2} />
-      <Pin x={214} y={94} scale={1.1} />
-      <Stroke d="M246 56h38M246 74h30" color="slate" width={7} />
+      <SpeechBubble x={184} y={54} scale={1.1} />
+      <Pin x={160} y={78} />
+      <Stroke d="M190 44h34M190 62h26" color="slate" width={7} />
     </>
   );
 }

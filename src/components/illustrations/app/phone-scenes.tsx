@@ -8,7 +8,7 @@ import { CheckMark, Handset, Pin, SoundWaves } from '../parts/symbols';
 
 type Mode = 'real' | 'test';
 
-function HomePhone({ mode }: { mode: Mode }): ReactElement {
+function HomePhone({ mode, isHeld }: { mode: Mode; isHeld?: boolean }): ReactElement {
   const isTest = mode === 'test';
   const color = isTest ? 'test' : 'emergency';
   return (
@@ -23,7 +23,7 @@ function HomePhone({ mode }: { mode: Mode }): ReactElement {
         color={isTest ? 'test' : 'slate'}
       />
       <Stroke d="M0-41a37 37 0 1 1-.1 0" color="mist" width={4} />
-      <Stroke d="M0-41A37 37 0 1 1-37-4" color={color} width={4} />
+      {isHeld ? <Stroke d="M0-41A37 37 0 1 1-37-4" color={color} width={4} /> : null}
       <Disc y={-4} radius={31} color={color} />
       <Handset y={-5} scale={1.3} color={isTest ? 'ink' : 'paper'} />
     </Phone>
@@ -33,7 +33,7 @@ function HomePhone({ mode }: { mode: Mode }): ReactElement {
 export function HoldButtonScene({ mode }: { mode: Mode }): ReactElement {
   return (
     <>
-      <HomePhone mode={mode} />
+      <HomePhone mode={mode} isHeld />
       <ReachingHand skin={CALLER.skin} gesture="pointing" x={246} y={212} angle={-52} scale={4.8} />
     </>
   );

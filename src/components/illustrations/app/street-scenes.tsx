@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { CALLER, VOLUNTEER } from '../parts/characters';
+import { CALLER, SECOND_VOLUNTEER, VOLUNTEER } from '../parts/characters';
 import { Defibrillator } from '../parts/defibrillator';
 import { Person } from '../parts/person';
 import { RUNNING, WAVING } from '../parts/poses';
 import { Street } from '../parts/scenery';
 import { Box, Disc, Group, Shape, Stroke } from '../parts/shapes';
-import { Pin } from '../parts/symbols';
+import { Heart, Pin } from '../parts/symbols';
 
 export function HelpNearbyScene(): ReactElement {
   return (
@@ -38,8 +38,8 @@ export function AmbulanceScene(): ReactElement {
       <Shape d="M192 103h14q5 0 7 4l17 33h-38q-4 0-4-4v-29q0-4 4-4Z" color="glass" />
       <Shape d="M48 158H276v12H48Z" color="clothGreen" />
       <Stroke d="M178 98v90M189 149h10" color="mist" width={2.5} />
-      <Stroke d="M112 107v36M96.5 116l31 18M96.5 134l31-18" color="route" width={11} />
-      <Stroke d="M112 111v28M115 116c-9 2-6 6-3 7s6 5-2 8" color="paper" width={1.8} />
+      <Heart x={112} y={123} scale={2.3} color="route" />
+      <Stroke d="M88 124h13l5-9 8 18 5-9h17" color="paper" width={3} />
       <Box x={269} y={154} width={11} height={8} radius={4} color="glass" />
       <Stroke d="M48 192H276" color="slate" width={9} />
       {[96, 228].map((x) => (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ADULT_PATIENT, CALLER, SECOND_VOLUNTEER, VOLUNTEER } from '../parts/characters';
 import { Avatar } from '../parts/avatar';
+import { ADULT_PATIENT, CALLER, SECOND_VOLUNTEER, VOLUNTEER } from '../parts/characters';
 import { Phone } from '../parts/phone';
 import { Box, Disc, Group, Shape, Stroke } from '../parts/shapes';
 import { CheckMark, Handset } from '../parts/symbols';

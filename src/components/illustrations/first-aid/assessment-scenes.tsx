@@ -6,42 +6,43 @@ import { Phone } from '../parts/phone';
 import { Ground } from '../parts/scenery';
 import { Disc, Group, Stroke } from '../parts/shapes';
 import { Handset, SoundWaves } from '../parts/symbols';
-import { type AgeGroup, LyingPatient } from './patients';
+import { type AgeGroup, LyingPatient } from './lying-patient';
 
 const KNEELING: Pose = {
   view: 'side',
   isFlipped: true,
-  hip: [76, -48],
-  shoulder: [40, -82],
+  hip: [82, -48],
+  shoulder: [46, -82],
   headTilt: 14,
   arms: [
-    { elbow: [42, -54], wrist: [54, -34] },
-    { elbow: [36, -54], wrist: [28, -30], handAngle: 130 },
+    { elbow: [54, -56], wrist: [66, -36] },
+    { elbow: [48, -53], wrist: [40, -28], handAngle: 140 },
   ],
   legs: [
-    { knee: [62, -14], ankle: [102, -21] },
-    { knee: [68, -11], ankle: [108, -19] },
+    { knee: [72, -14], ankle: [110, -21] },
+    { knee: [78, -11], ankle: [116, -19] },
   ],
 };
 
 const CALLING: Pose = {
   ...KNEELING,
-  shoulder: [62, -95],
-  headTilt: 4,
+  hip: [90, -44],
+  shoulder: [70, -89],
+  headTilt: 8,
   arms: [
-    { elbow: [46, -72], wrist: [21, -76], gesture: 'edge', isHandFlipped: true },
-    { elbow: [66, -66], wrist: [60, -41] },
+    { elbow: [72, -62], wrist: [76, -38] },
+    { elbow: [54, -66], wrist: [29, -72], gesture: 'fist', isHandFlipped: true },
   ],
 };
 
 const LISTENING: Pose = {
   ...KNEELING,
-  hip: [79, -50],
-  shoulder: [30, -62],
+  hip: [81, -50],
+  shoulder: [32, -60],
   headTilt: 2,
   arms: [
-    { elbow: [30, -36], wrist: [22, -14], handAngle: 180 },
-    { elbow: [48, -42], wrist: [38, -18], handAngle: 170 },
+    { elbow: [36, -36], wrist: [33, -12], gesture: 'edge', handAngle: 180 },
+    { elbow: [48, -38], wrist: [40, -13], gesture: 'edge', handAngle: 180 },
   ],
 };
 
@@ -58,7 +59,7 @@ interface SceneProps {
 function Stage({ ageGroup, children }: SceneProps & { children: ReactNode }): ReactElement {
   return (
     <>
-      <Ground y={190} />
+      <Ground y={180} />
       <Group {...CAMERAS[ageGroup]}>{children}</Group>
     </>
   );
@@ -70,7 +71,7 @@ export function CheckResponseScene({ ageGroup }: SceneProps): ReactElement {
       <Person character={VOLUNTEER} pose={KNEELING} expression="openMouthed">
         <LyingPatient ageGroup={ageGroup} />
       </Person>
-      <SoundWaves x={12} y={-80} angle={112} scale={0.65} />
+      <SoundWaves x={20} y={-80} angle={116} scale={0.65} />
     </Stage>
   );
 }
@@ -78,13 +79,14 @@ export function CheckResponseScene({ ageGroup }: SceneProps): ReactElement {
 export function SpeakerCallScene({ ageGroup }: SceneProps): ReactElement {
   return (
     <Stage ageGroup={ageGroup}>
-      <Person character={VOLUNTEER} pose={CALLING} expression="openMouthed" />
+      <Person character={VOLUNTEER} pose={CALLING} expression="openMouthed">
+        <Phone x={18} y={-87} angle={-10} scale={0.19}>
+          <Disc y={-24} radius={38} color="success" />
+          <Handset y={-24} scale={2.2} />
+        </Phone>
+      </Person>
       <LyingPatient ageGroup={ageGroup} />
-      <Phone x={8} y={-96} angle={-8} scale={0.19}>
-        <Disc radius={38} color="success" />
-        <Handset scale={2.2} />
-      </Phone>
-      <SoundWaves x={-3} y={-95} angle={172} scale={0.65} />
+      <SoundWaves x={6} y={-87} angle={170} scale={0.65} />
     </Stage>
   );
 }

@@ -19,7 +19,7 @@ function WoundedLeg(): ReactElement {
       <Stroke d="M164 152q9 0 13 9" color="shade" width={2} />
       <Shape d="M0 126 44 128Q50 166 44 206H0Z" color={ADULT_PATIENT.trousers} />
       <Shape
-        d="M112 148q12-9 26 0-1 7-6 9v9a3 3 0 0 1-6 0v-5q-3-2-4 1v12a3 3 0 0 1-6 0v-18q-4-3-4-8Z"
+        d="M113 145C126 146 133 156 130 169 119 167 112 158 113 145ZM128 173c3 5 5 7 5 10a5 5 0 0 1-10 0c0-3 2-5 5-10Z"
         color="emergency"
       />
     </>
@@ -41,22 +41,24 @@ export function PressureScene(): ReactElement {
   return (
     <>
       <WoundedLeg />
-      <Box x={125} y={150} width={58} height={34} radius={6} color="paper" />
+      <Box x={125} y={153} width={58} height={36} radius={6} color="paper" />
       <ReachingHand skin={VOLUNTEER.skin} x={114} y={112} angle={166} scale={3.2} isFlipped />
       <ReachingHand skin={VOLUNTEER.skin} x={134} y={106} angle={196} scale={3.2} />
-      <Arrow from={[196, 62]} to={[196, 116]} color="route" />
+      <Arrow from={[196, 62]} to={[196, 116]} />
     </>
   );
 }
 
 export function TourniquetScene(): ReactElement {
   return (
-    <>
+    <Group x={-22} y={-116} scale={1.55}>
       <WoundedLeg />
       <Tourniquet />
-      <Arrow from={[52, 100]} via={[74, 74]} to={[102, 92]} color="route" />
-      <Stroke d="M89 212v12M89 218h28M117 212v12" color="guide" width={3} />
-    </>
+      <Stroke d="M94 153v10M94 158h14M108 153v10" color="route" width={2.2} />
+      <Group x={77} y={104} scale={0.65}>
+        <Arrow from={[-36, 8]} via={[-4, -28]} to={[34, -6]} />
+      </Group>
+    </Group>
   );
 }
 

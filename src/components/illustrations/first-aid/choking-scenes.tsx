@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
 
-import { ADULT_PATIENT, VOLUNTEER } from '../parts/characters';
-import { ReachingHand } from '../parts/hand';
+import { ADULT_PATIENT, INFANT_PATIENT, VOLUNTEER } from '../parts/characters';
+import { buildLimbPath } from '../parts/geometry';
+import { Hand, ReachingHand } from '../parts/hand';
+import { Head } from '../parts/head';
 import { Person, type Pose } from '../parts/person';
 import { STANDING_SIDEWAYS } from '../parts/poses';
-import { Disc, Group, Stroke } from '../parts/shapes';
-import { Arrow } from '../parts/symbols';
-import { LyingPatient } from './patients';
+import { Group, Shape, Stroke } from '../parts/shapes';
+import { Arrow, Target } from '../parts/symbols';
 
 const COUGHING: Pose = {
   ...STANDING_SIDEWAYS,
   shoulder: [14, -140],
   headTilt: 4,
   arms: [
-    { elbow: [18, -112], wrist: [22, -88] },
-    { elbow: [30, -117], wrist: [29, -138], handAngle: -125 },
+    { elbow: [12, -112], wrist: [12, -88] },
+    { elbow: [24, -113], wrist: [43, -129], handAngle: -70, gesture: 'fist' },
   ],
 };
 
@@ -41,8 +42,8 @@ const STRIKING: Pose = {
   shoulder: [14, -141],
   headTilt: 4,
   arms: [
-    { elbow: [36, -116], wrist: [60, -104] },
-    { elbow: [38, -129], wrist: [61, -141], handAngle: -38, gesture: 'edge' },
+    { elbow: [30, -114], wrist: [56, -104] },
+    { elbow: [36, -127], wrist: [61, -133], handAngle: -52, gesture: 'edge' },
   ],
 };
 
@@ -50,8 +51,8 @@ const LEANING_FORWARD: Pose = {
   ...STANDING_SIDEWAYS,
   shoulder: [20, -138],
   arms: [
-    { elbow: [42, -120], wrist: [62, -106] },
-    { elbow: [44, -123], wrist: [38, -141], handAngle: -150 },
+    { elbow: [40, -119], wrist: [36, -136], gesture: 'fist', handAngle: -140 },
+    { elbow: [42, -118], wrist: [34, -136], handAngle: -135, gesture: 'fist' },
   ],
 };
 
@@ -72,7 +73,7 @@ export function CoughScene(): ReactElement {
       <Person character={VOLUNTEER} pose={ENCOURAGING} />
       <Group x={58}>
         <Person character={ADULT_PATIENT} pose={COUGHING} expression="openMouthed" />
-        <Stroke d="M40-153l12-2M40-148l14 4M38-143l9 8" color="route" width={2.2} />
+        <Stroke d="M39-155l11-6M40-151l16-2M42-146l14 3" color="route" width={2.2} />
       </Group>
     </Group>
   );
@@ -81,14 +82,15 @@ export function CoughScene(): ReactElement {
 export function BackBlowsScene(): ReactElement {
   return (
     <>
-      <Group x={84} y={342} scale={1.65}>
+      <Group x={78} y={330} scale={1.65}>
         <Person character={VOLUNTEER} pose={STRIKING}>
           <Group x={36}>
             <Person character={ADULT_PATIENT} pose={BENT_FORWARD} expression="openMouthed" />
           </Group>
+          <Target x={66} y={-128} scale={0.36} />
         </Person>
       </Group>
-      <Arrow from={[172, 46]} via={[186, 60]} to={[190, 86]} color="route" />
+      <Arrow from={[150, 44]} via={[172, 56]} to={[178, 88]} />
     </>
   );
 }
@@ -102,17 +104,60 @@ export function AbdominalThrustsScene(): ReactElement {
             <Person character={ADULT_PATIENT} pose={LEANING_FORWARD} expression="openMouthed" />
           </Group>
         </Person>
+        <Hand
+          skin={VOLUNTEER.skin}
+          gesture="fist"
+          x={58}
+          y={-108}
+          angle={-108}
+          isFlipped
+          isShaded
+        />
       </Group>
-      <Arrow from={[240, 204]} via={[212, 204]} to={[200, 184]} color="route" />
+      <Arrow from={[232, 218]} via={[204, 216]} to={[194, 186]} />
     </>
   );
 }
 
-export function InfantChestThrustsScene(): ReactElement {
+/** Face down along the rescuer's forearm, with the jaw supported. The head is at the origin. */
+function ProneInfant(): ReactElement {
+  const { skin, shirt } = INFANT_PATIENT;
   return (
-    <Group x={84} y={186} scale={2.8} angle={-12}>
-      <LyingPatient ageGroup="infant" />
-    </Group>
+    <>
+      <Shape d={buildLimbPath([14, 13, 3.3], [48, 15, 5.5], [84, -30, 7])} color={VOLUNTEER.skin} />
+      <Hand skin={VOLUNTEER.skin} gesture="fist" x={16} y={13} angle={-72} />
+      <Shape d={buildLimbPath([19, 0, 9.5], [35, 0, 10])} color={shirt} outlineWidth={0.4} />
+      <Shape
+        d={
+          buildLimbPath([38, 3, 6.5], [42, 17, 5], [54, 22, 3.4], [55, 28, 2.6]) +
+          buildLimbPath([19, 2, 4], [25, 13, 3.5], [23, 20, 2.6], [22, 22, 3.2])
+        }
+        color={skin}
+        outlineWidth={0.4}
+      />
+      <Head
+        character={INFANT_PATIENT}
+        view="side"
+        expression="openMouthed"
+        angle={-90}
+        scale={0.85}
+        isFlipped
+      />
+    </>
+  );
+}
+
+export function InfantBackBlowsScene(): ReactElement {
+  return (
+    <>
+      <Group x={84} y={160} scale={3.3} angle={-14}>
+        <ProneInfant />
+        <Target x={22} y={-7} scale={0.3} />
+        <Shape d={buildLimbPath([26, -15, 3.3], [58, -46, 6])} color={VOLUNTEER.skin} />
+        <Hand skin={VOLUNTEER.skin} gesture="edge" x={25} y={-14} angle={-64} isFlipped />
+      </Group>
+      <Arrow from={[128, 18]} to={[138, 58]} />
+    </>
   );
 }
 
@@ -125,13 +170,13 @@ export function NoFingerSweepScene(): ReactElement {
       <ReachingHand
         skin={VOLUNTEER.skin}
         gesture="pointing"
-        x={244}
-        y={150}
-        angle={-84}
-        scale={4.2}
+        x={268}
+        y={152}
+        angle={-88}
+        scale={4.6}
         isFlipped
       />
-      <Stroke d="M179 101a52 52 0 1 1 74 74 52 52 0 1 1-74-74l74 74" color="guide" width={8} />
+      <Stroke d="M179 101a52 52 0 1 1 74 74 52 52 0 1 1-74-74l74 74" color="guide" width={6} />
     </>
   );
 }

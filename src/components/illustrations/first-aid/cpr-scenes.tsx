@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { ADULT_PATIENT, VOLUNTEER } from '../parts/characters';
+import { VOLUNTEER } from '../parts/characters';
 import { ReachingHand } from '../parts/hand';
 import { Person, type Pose } from '../parts/person';
 import { Ground } from '../parts/scenery';
-import { Disc, Group, Shape, Stroke } from '../parts/shapes';
-import { Arrow } from '../parts/symbols';
-import { type AgeGroup, BareTorso, InfantFromAbove, LyingPatient } from './patients';
+import { Group } from '../parts/shapes';
+import { Arrow, Target } from '../parts/symbols';
+import { AdultTorso } from './bare-torsos';
+import { type AgeGroup, LyingPatient } from './lying-patient';
+import { TwoThumbHold } from './two-thumb-hold';
 
 const COMPRESSING: Pose = {
   view: 'front',
@@ -22,46 +24,50 @@ const COMPRESSING: Pose = {
 
 const COMPRESSING_ONE_HANDED: Pose = {
   ...COMPRESSING,
-  hip: [48, -38],
-  shoulder: [46, -78],
+  hip: [52, -34],
+  shoulder: [49, -78],
+  headTilt: -10,
   arms: [
-    { elbow: [30.5, -50], wrist: [31, -23], gesture: 'fist' },
-    { elbow: [72, -52], wrist: [63, -36], gesture: 'fist' },
+    { elbow: [33, -50], wrist: [33, -24] },
+    { elbow: [76, -52], wrist: [66, -32], gesture: 'fist' },
   ],
-  legs: [{ knee: [38, -10] }, { knee: [60, -10] }],
+  legs: [{ knee: [42, -10] }, { knee: [64, -10] }],
 };
 
 const GIVING_BREATHS: Pose = {
-  view: 'front',
-  hip: [12, -16],
-  shoulder: [9, -48],
-  neckLength: -20,
+  view: 'side',
+  isFlipped: true,
+  hip: [66, -72],
+  shoulder: [25, -44],
+  headTilt: 34,
+  neckLength: 17,
   arms: [
-    { elbow: [-28, -32], wrist: [-16, -24], handAngle: -12, gesture: 'edge', isHandFlipped: true },
-    {
-      elbow: [48, -34],
-      wrist: [29, -23],
-      handAngle: 184,
-      gesture: 'pointing',
-      isHandFlipped: true,
-    },
+    { elbow: [48, -32], wrist: [54, -14], handAngle: 0 },
+    { elbow: [50, -34], wrist: [60, -14], handAngle: 0 },
   ],
-  legs: [{ knee: [4, -11] }, { knee: [24, -11] }],
+  legs: [{ knee: [84, -26] }, { knee: [88, -26] }],
+};
+
+/** Brings each patient's mouth to the rescuer's. An infant's nose is covered too. */
+const BREATHS_PATIENT_OFFSETS = {
+  adult: { x: -1.5, y: -0.5 },
+  child: { x: 0, y: -5 },
+  infant: { x: 1, y: -3.5 },
 };
 
 export function HandPositionScene(): ReactElement {
   return (
-    <Group x={160} y={100}>
-      <BareTorso character={ADULT_PATIENT} side="front" />
-      <Disc y={54} radius={27} color="route" opacity={0.35} />
-      <ReachingHand skin={VOLUNTEER.skin} x={8} y={52} angle={-108} scale={3} />
+    <Group x={156} y={106}>
+      <AdultTorso />
+      <Target y={54} scale={1.4} />
+      <ReachingHand skin={VOLUNTEER.skin} x={10} y={51} angle={-104} scale={3.2} />
       <ReachingHand
         skin={VOLUNTEER.skin}
         gesture="fist"
-        x={8}
+        x={10}
         y={58}
         angle={-74}
-        scale={3}
+        scale={3.2}
         isFlipped
       />
     </Group>
@@ -73,52 +79,35 @@ export function CompressionsScene({ ageGroup }: { ageGroup: 'adult' | 'child' })
   return (
     <>
       <Ground y={196} />
-      <Group x={isAdult ? 76 : 68} y={222} scale={1.65}>
-        <Person character={VOLUNTEER} pose={isAdult ? COMPRESSING : COMPRESSING_ONE_HANDED}>
+      <Group x={isAdult ? 76 : 68} y={224} scale={1.62}>
+        <Person
+          character={VOLUNTEER}
+          pose={isAdult ? COMPRESSING : COMPRESSING_ONE_HANDED}
+          expression="lookingDown"
+        >
           <LyingPatient ageGroup={ageGroup} />
         </Person>
       </Group>
-      <Arrow from={[84, 100]} to={[84, 150]} color="route" />
-    </>
-  );
-}
-
-function EncirclingHand(): ReactElement {
-  return (
-    <>
-      <Shape
-        d="M30-13C42-16 54-6 58 12 60 24 60 34 64 44L112 130 78 146 40 58C26 48 18 34 10 22 4 14 1 8 1 1 1-7 11-8 13 0 15 8 22 14 29 15Z"
-        color={VOLUNTEER.skin}
-        outlineWidth={1}
-      />
-      <Stroke d="M31-4q10-1 16 6M31 5q7 0 12 6" color="ink" opacity={0.3} width={1} />
-      <Stroke d="M6.5-1 7 2" color="skinMedium" width={6} />
+      <Arrow from={[84, 100]} to={[84, 150]} />
     </>
   );
 }
 
 export function InfantCompressionsScene(): ReactElement {
-  return (
-    <Group x={160} y={128} scale={1.05}>
-      <InfantFromAbove />
-      <Disc radius={18} color="route" opacity={0.35} />
-      <EncirclingHand />
-      <Group isFlipped>
-        <EncirclingHand />
-      </Group>
-    </Group>
-  );
+  return <TwoThumbHold x={160} y={150} scale={1.25} />;
 }
 
 export function BreathsScene({ ageGroup }: { ageGroup: AgeGroup }): ReactElement {
   return (
     <>
-      <Ground y={186} />
-      <Group x={118} y={218} scale={2.8}>
-        <Person character={VOLUNTEER} pose={GIVING_BREATHS} expression="unconscious">
+      <Ground y={184} />
+      <Group x={148} y={222} scale={3.4}>
+        <Person character={VOLUNTEER} pose={GIVING_BREATHS} expression="openMouthed" />
+        <Group {...BREATHS_PATIENT_OFFSETS[ageGroup]}>
           <LyingPatient ageGroup={ageGroup} />
-        </Person>
+        </Group>
       </Group>
+      <Arrow from={[173, 142]} via={[172, 182]} to={[232, 176]} />
     </>
   );
 }

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { ADULT_PATIENT, CHILD_PATIENT, VOLUNTEER } from '../parts/characters';
+import { ADULT_PATIENT, VOLUNTEER } from '../parts/characters';
 import { Defibrillator, ElectrodePad } from '../parts/defibrillator';
 import { ReachingHand } from '../parts/hand';
 import { Person, type Pose } from '../parts/person';
 import { Ground } from '../parts/scenery';
 import { Group, Stroke } from '../parts/shapes';
 import { SoundWaves } from '../parts/symbols';
-import { BareTorso, LyingPatient } from './patients';
+import { AdultTorso, ChildTorso } from './bare-torsos';
+import { SUPINE } from './lying-patient';
 
 const HANDS_RAISED: Pose = {
   view: 'front',
@@ -40,16 +41,16 @@ export function SwitchOnScene(): ReactElement {
 
 export function AdultPadsScene(): ReactElement {
   return (
-    <Group x={140} y={100}>
-      <BareTorso character={ADULT_PATIENT} side="front" />
+    <Group x={134} y={106}>
+      <AdultTorso />
       <Stroke
-        d="M-27 46C-27 140 70 140 116 100M40 104C50 124 90 118 116 96"
+        d="M-27 46C-30 160 140 150 146 20M42 96C50 126 126 110 134 20"
         color="slate"
         width={2.5}
       />
       <ElectrodePad x={-27} y={28} />
-      <ElectrodePad x={38} y={86} angle={6} />
-      <Defibrillator x={136} y={92} scale={0.62} />
+      <ElectrodePad x={45} y={81} angle={8} />
+      <Defibrillator x={140} y={4} scale={0.62} />
     </Group>
   );
 }
@@ -57,34 +58,37 @@ export function AdultPadsScene(): ReactElement {
 export function ChildPadsScene(): ReactElement {
   return (
     <>
-      <Group x={86} y={112} scale={0.72}>
-        <BareTorso character={CHILD_PATIENT} side="front" />
-        <ElectrodePad x={6} y={48} scale={1.5} />
+      <Group x={88} y={102}>
+        <ChildTorso side="front" />
+        <ElectrodePad x={4} y={38} />
       </Group>
-      <Group x={234} y={112} scale={0.72}>
-        <BareTorso character={CHILD_PATIENT} side="back" />
-        <ElectrodePad y={48} scale={1.5} />
+      <Group x={232} y={102}>
+        <ChildTorso side="back" />
+        <ElectrodePad y={38} />
       </Group>
     </>
   );
 }
 
 export function StandClearScene(): ReactElement {
+  const shirtlessPatient = { ...ADULT_PATIENT, shirt: ADULT_PATIENT.skin };
   return (
     <>
-      <Ground y={146} />
-      <Group x={170} y={162} scale={1.18}>
+      <Ground y={168} />
+      <Group x={198} y={208} scale={1.45}>
         <Person character={VOLUNTEER} pose={HANDS_RAISED} expression="openMouthed" />
       </Group>
+      <Group x={46} y={224} scale={1.5}>
+        <Person character={shirtlessPatient} pose={SUPINE} expression="eyesClosed" />
+      </Group>
       <Stroke
-        d="M82 156C104 156 96 176 98 190M82 162C116 160 120 176 120 194"
+        d="M76 156C100 156 92 176 92 188M76 146C120 146 118 170 116 184"
         color="slate"
         width={2}
       />
-      <Defibrillator x={62} y={150} scale={0.48} />
-      <Group x={50} y={226} scale={1.45}>
-        <LyingPatient ageGroup="adult" />
-      </Group>
+      <ElectrodePad x={94} y={191} angle={90} scale={0.5} />
+      <Defibrillator x={54} y={150} scale={0.56} />
+      <SoundWaves x={76} y={120} angle={-52} scale={0.8} />
     </>
   );
 }

@@ -35,9 +35,10 @@ const ON_SIDE: Pose = {
   isFlipped: true,
   hip: [0, 0],
   shoulder: [-50, 2],
+  isHeadOnHand: true,
   arms: [
     { elbow: [-56, 34], wrist: [-81, 44] },
-    { elbow: [-38, 28], wrist: [-62, 21], handAngle: 186, gesture: 'edge' },
+    { elbow: [-40, 28], wrist: [-64, 16], handAngle: 196 },
   ],
   legs: [
     { knee: [42, 4], ankle: [82, 0] },
@@ -45,13 +46,18 @@ const ON_SIDE: Pose = {
   ],
 };
 
-const HEAD_TILTED: Pose = { ...ON_SIDE, headTilt: 24 };
+const HEAD_TILTED: Pose = {
+  ...ON_SIDE,
+  headTilt: 24,
+  arms: [ON_SIDE.arms[0], { elbow: [-46, 29], wrist: [-69, 13], handAngle: 204 }],
+};
 
 function Patient({ pose }: { pose: Pose }): ReactElement {
   return (
-    <Group x={160} y={108} scale={1.48}>
-      <Box y={8} width={204} height={122} radius={12} color="scenery" />
-      <Person character={ADULT_PATIENT} pose={pose} expression="unconscious" />
+    <Group x={158} y={106} scale={1.48}>
+      <Box y={8} width={224} height={170} radius={0} color="backdrop" />
+      <Box x={1.4} y={10} width={204} height={130} radius={12} color="halo" />
+      <Person character={ADULT_PATIENT} pose={pose} expression="eyesClosed" />
     </Group>
   );
 }
@@ -60,7 +66,7 @@ export function NearArmScene(): ReactElement {
   return (
     <>
       <Patient pose={NEAR_ARM_OUT} />
-      <Arrow from={[160, 150]} via={[146, 182]} to={[106, 184]} color="route" />
+      <Arrow from={[160, 150]} via={[146, 182]} to={[106, 184]} />
     </>
   );
 }
@@ -69,7 +75,7 @@ export function FarHandScene(): ReactElement {
   return (
     <>
       <Patient pose={HAND_AT_CHEEK} />
-      <Arrow from={[150, 60]} via={[156, 112]} to={[122, 126]} />
+      <Arrow from={[152, 62]} via={[160, 122]} to={[122, 130]} />
     </>
   );
 }
@@ -78,7 +84,7 @@ export function FarKneeScene(): ReactElement {
   return (
     <>
       <Patient pose={KNEE_BENT} />
-      <Arrow from={[276, 76]} via={[262, 44]} to={[228, 42]} color="route" />
+      <Arrow from={[276, 76]} via={[262, 44]} to={[228, 42]} />
     </>
   );
 }
@@ -88,7 +94,7 @@ export function RollScene(): ReactElement {
     <>
       <Patient pose={ON_SIDE} />
       <ReachingHand skin={VOLUNTEER.skin} x={176} y={188} angle={10} scale={1.7} />
-      <Arrow from={[146, 52]} via={[116, 100]} to={[138, 166]} />
+      <Arrow from={[150, 54]} via={[118, 104]} to={[138, 172]} />
     </>
   );
 }
@@ -96,10 +102,10 @@ export function RollScene(): ReactElement {
 export function TiltHeadScene(): ReactElement {
   return (
     <>
-      <Group x={20} y={-100} scale={1.9}>
+      <Group x={-18} y={-92} scale={2}>
         <Patient pose={HEAD_TILTED} />
       </Group>
-      <Arrow from={[58, 110]} via={[52, 58]} to={[98, 40]} color="route" />
+      <Arrow from={[20, 104]} via={[24, 48]} to={[80, 40]} />
     </>
   );
 }

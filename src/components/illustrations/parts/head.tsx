@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Character } from './characters';
 import { Disc, Group, Shape, Stroke, type Transform } from './shapes';
 
-export type Expression = 'focused' | 'smiling' | 'unconscious' | 'openMouthed';
+export type Expression = 'focused' | 'lookingDown' | 'smiling' | 'eyesClosed' | 'openMouthed';
 
 const SIDE_HAIR =
   'M11.5-8.5C8-8 4.5-9 3-10 3-6 2-3 .5-.5L-4 0C-5 4-6 7-8 8.5-12 5-14.5 0-14-6-13.5-14-6-18.5 2-18 8-19.5 15-15 11.5-8.5Z';
@@ -21,13 +21,12 @@ const VIEWS = {
       tuft: 'M8-13.5C3-11-3-12-6-9S-9-1-11.5 2C-15-8-9-17 0-16.8 3-19 7-18 8-13.5Z',
     },
     backHair: { short: '', bun: 'M-15-17a6.5 6.5 0 1 0 .1 0Z', bob: '', tuft: '' },
-    contours: 'M-1.5 .5q-2 .5-.5 3',
     openEyes: 'M8-1.8v.8',
     closedEyes: 'M6-1.4q1.7 1.5 3.6 .3',
     brows: 'M6-5.2q2-1 4-.2',
     mouth: 'M9.4 9.2l2.6-.2',
     smile: 'M8 7.8q1.5 2 4 1.5',
-    openMouth: 'M10.8 9.2h.3',
+    openMouth: 'M12.6 8Q9.2 8.2 9.5 9.3T12.2 10.6Z',
   },
   front: {
     face: 'M-12-4C-12-20 12-20 12-4v2c4-1 3.5 6.5-.7 6.5C10 11 5 15 0 15S-10 11-11.3 4.5C-15.5 4.5-16-3-12-2Z',
@@ -43,13 +42,12 @@ const VIEWS = {
       bob: 'M-15.5 0h31l1 12q-5 4-11 3h-11q-6 1-11-3Z',
       tuft: '',
     },
-    contours: 'M-1.6 4.6q1.6 1.4 3.2 0',
     openEyes: 'M-4.8-.6v.8M4.8-.6v.8',
     closedEyes: 'M-6.8 0q2 1.7 4 0M2.8 0q2 1.7 4 0',
     brows: 'M-7-3.5q2-1.2 4-.6M3-4.1q2-.6 4 .6',
     mouth: 'M-2.2 9.2h4.4',
     smile: 'M-3.4 8.2q3.4 3 6.8 0',
-    openMouth: 'M0 9.2v.4',
+    openMouth: 'M0 7.6a2.3 1.8 0 1 0 .1 0Z',
   },
 };
 
@@ -59,32 +57,21 @@ interface HeadProps extends Transform {
   expression?: Expression;
 }
 
-/** About 30 high, centred on the origin. The side view faces right. */
-export function Head({
-  character,
-  view,
-  expression = 'focused',
-  ...transform
-}: HeadProps): ReactElement {
-  const { skin, hair, hairstyle } = character;
+function Features({ character, view, expression = 'focused' }: HeadProps): ReactElement {
   const paths = VIEWS[view];
-  const backHair = paths.backHair[hairstyle];
-  const hasSideEar = view === 'side' && hairstyle !== 'bob';
   return (
-    <Group {...transform}>
-      {backHair ? <Shape d={backHair} color={hair} /> : null}
-      <Shape d={paths.face} color={skin} outlineWidth={0.6} />
-      <Shape d={paths.hair[hairstyle]} color={hair} />
-      {hasSideEar ? <Disc x={-2} y={1.8} radius={3.2} color={skin} /> : null}
-      <Stroke d={paths.contours} color="ink" opacity={0.25} width={0.8} />
-      <Stroke d={paths.brows} color={hair} width={0.9} />
-      {expression === 'unconscious' ? (
+    <Group y={expression === 'lookingDown' ? 1.8 : 0}>
+      {view === 'front' ? (
+        <Stroke d="M-1.6 4.6q1.6 1.4 3.2 0" color="ink" opacity={0.25} width={0.8} />
+      ) : null}
+      <Stroke d={paths.brows} color={character.hair} width={0.9} />
+      {expression === 'eyesClosed' ? (
         <Stroke d={paths.closedEyes} color="ink" width={0.8} />
       ) : (
-        <Stroke d={paths.openEyes} color="ink" width={2.1} />
+        <Stroke d={paths.openEyes} color="ink" width={2} />
       )}
       {expression === 'openMouthed' ? (
-        <Stroke d={paths.openMouth} color="hairBlack" width={3} />
+        <Shape d={paths.openMouth} color="hairBlack" />
       ) : (
         <Stroke
           d={expression === 'smiling' ? paths.smile : paths.mouth}
@@ -93,6 +80,28 @@ export function Head({
           width={0.8}
         />
       )}
+    </Group>
+  );
+}
+
+/** About 30 high, centred on the origin. The side view faces right. */
+export function Head({ character, view, expression, ...transform }: HeadProps): ReactElement {
+  const { skin, hair, hairstyle } = character;
+  const paths = VIEWS[view];
+  const backHair = paths.backHair[hairstyle];
+  const hasSideEar = view === 'side' && hairstyle !== 'bob';
+  return (
+    <Group {...transform}>
+      {backHair ? <Shape d={backHair} color={hair} /> : null}
+      <Shape d={paths.face} color={skin} outlineWidth={0.4} />
+      <Shape d={paths.hair[hairstyle]} color={hair} />
+      {hasSideEar ? (
+        <>
+          <Disc x={-2} y={1.8} radius={3.2} color={skin} />
+          <Stroke d="M-1.5 .5q-2 .5-.5 3" color="shade" width={1} />
+        </>
+      ) : null}
+      <Features character={character} view={view} expression={expression} />
     </Group>
   );
 }

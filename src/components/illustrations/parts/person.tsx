@@ -20,6 +20,8 @@ export interface Pose {
   headTilt?: number;
   /** From the base of the neck to the head's centre. Shorter when leaning towards the viewer. */
   neckLength?: number;
+  /** Draws the head over the hands, to rest it on one. */
+  isHeadOnHand?: boolean;
   arms: [ArmPose, ArmPose];
   legs: [LegPose, LegPose];
 }
@@ -29,7 +31,7 @@ function buildShirtPath(view: Pose['view'], torsoLength: number): string {
   const hemY = torsoLength - 2;
   return view === 'side'
     ? `M-6-10C-13-6-13.5 4-13 12L-12.5 ${hemY}Q0 ${hemY + 3} 12.5 ${hemY}L13.5 14C13.5 4 10-3 5-7Z`
-    : `M-6-9.5-16-6.5Q-20-4-18.5 8L-18 ${hemY}Q0 ${hemY + 4} 18 ${hemY}L18.5 8Q20-4 16-6.5L6-9.5C5-2-5-2-6-9.5Z`;
+    : `M-6-9.5-17-5.7Q-20-4-18.5 8L-18 ${hemY}Q0 ${hemY + 4} 18 ${hemY}L18.5 8Q20-4 17-5.7L6-9.5C5-2-5-2-6-9.5Z`;
 }
 
 interface PersonProps {
@@ -46,15 +48,28 @@ export function Person({ character, pose, expression, children }: PersonProps): 
   const isSideView = view === 'side';
   const spineAngle = measureAngle(hip, shoulder);
   const leanAngle = spineAngle + 90;
-  const shoulderOffset = isSideView ? 0 : 15.5;
+  const armCenter = movePoint(shoulder, spineAngle, -1);
+  const shoulderOffset = isSideView ? 0 : 15;
   const hipOffset = isSideView ? 0 : 7.5;
   const neck = movePoint(shoulder, spineAngle, 9);
-  const head = movePoint(neck, spineAngle + headTilt, neckLength * headScale);
+  const headCenter = movePoint(neck, spineAngle + headTilt, neckLength * headScale);
 
+  const head = (
+    <Head
+      character={character}
+      view={view}
+      expression={expression}
+      x={headCenter[0]}
+      y={headCenter[1]}
+      angle={leanAngle + headTilt}
+      scale={headScale}
+      isFlipped={isFlipped}
+    />
+  );
   const firstArm = (
     <Arm
       character={character}
-      origin={movePoint(shoulder, leanAngle, -shoulderOffset)}
+      origin={movePoint(armCenter, leanAngle, -shoulderOffset)}
       pose={arms[0]}
       isShaded={isSideView}
     />
@@ -76,7 +91,7 @@ export function Person({ character, pose, expression, children }: PersonProps): 
         isFlipped={isFlipped}
       />
       <Shape
-        d={buildLimbPath([...shoulder, 7], [...neck, 5.2], [...head, 5])}
+        d={buildLimbPath([...shoulder, 7], [...headCenter, 5])}
         color={character.skin}
         isShaded
       />
@@ -87,23 +102,15 @@ export function Person({ character, pose, expression, children }: PersonProps): 
           outlineWidth={0.5}
         />
       </Group>
-      <Head
-        character={character}
-        view={view}
-        expression={expression}
-        x={head[0]}
-        y={head[1]}
-        angle={leanAngle + headTilt}
-        scale={headScale}
-        isFlipped={isFlipped}
-      />
+      {pose.isHeadOnHand ? null : head}
       {children}
       {isSideView ? null : firstArm}
       <Arm
         character={character}
-        origin={movePoint(shoulder, leanAngle, shoulderOffset)}
+        origin={movePoint(armCenter, leanAngle, shoulderOffset)}
         pose={arms[1]}
       />
+      {pose.isHeadOnHand ? head : null}
     </>
   );
 }

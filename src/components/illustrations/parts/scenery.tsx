@@ -21,8 +21,7 @@ export function Street(): ReactElement {
     <>
       <Shape
         d="M0 200V104l28-22 28 22v96ZM62 200V62h58v138ZM196 200V112l32-26 32 26v88ZM266 200V74h54v126Z"
-        color="scenery"
-        opacity={0.6}
+        color="skyline"
       />
       <Stroke
         d="M18 120v8M38 120v8M80 82v8M102 82v8M80 112v8M102 112v8M217 128v8M239 128v8M284 94v8M305 94v8"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { IllustrationColor } from '@/lib/theme/illustration-colors';
 
-import { measureAngle, type Point } from './geometry';
+import { measureAngle, movePoint, type Point } from './geometry';
 import { Disc, Group, Shape, Stroke, type Transform } from './shapes';
 
 interface SymbolProps extends Transform {
@@ -14,16 +14,15 @@ interface ArrowProps {
   to: Point;
   /** The control point that bends the arrow. */
   via?: Point;
-  color?: IllustrationColor;
 }
 
-export function Arrow({ from, to, via = from, color = 'guide' }: ArrowProps): ReactElement {
+export function Arrow({ from, to, via = from }: ArrowProps): ReactElement {
+  const tipAngle = measureAngle(via, to);
+  const d = `M${from}Q${via} ${to}M${movePoint(to, tipAngle - 140, 11)}L${to} ${movePoint(to, tipAngle + 140, 11)}`;
   return (
     <>
-      <Stroke d={`M${from.join(' ')}Q${via.join(' ')} ${to.join(' ')}`} color={color} width={4} />
-      <Group x={to[0]} y={to[1]} angle={measureAngle(via, to)}>
-        <Stroke d="M-7-7 1 0-7 7" color={color} width={4} />
-      </Group>
+      <Stroke d={d} color="paper" width={7} />
+      <Stroke d={d} color="route" width={4} />
     </>
   );
 }
@@ -74,6 +73,18 @@ export function CheckMark(transform: Transform): ReactElement {
     <Group {...transform}>
       <Disc radius={10} color="success" />
       <Stroke d="M-4.5 0-1 3.5 4.5-3" color="paper" width={2.4} />
+    </Group>
+  );
+}
+
+/** Marks the spot to press or strike. */
+export function Target(transform: Transform): ReactElement {
+  const ring = 'M0-20a20 20 0 1 0 .1 0';
+  return (
+    <Group {...transform}>
+      <Disc radius={20} color="route" opacity={0.25} />
+      <Stroke d={ring} color="paper" width={6} />
+      <Stroke d={ring} color="route" width={3} />
     </Group>
   );
 }

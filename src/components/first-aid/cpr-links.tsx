@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+
+import { CPR_TOPICS } from './first-aid-topics';
+
+export function CprLinks(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-2">
+      {CPR_TOPICS.map(({ id }) => (
+        <Button
+          key={id}
+          label={t(`firstAid.topics.${id}.title`)}
+          variant="secondary"
+          onPress={() => router.replace(`/first-aid/${id}`)}
+        />
+      ))}
+    </View>
+  );
+}
