@@ -1,11 +1,12 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FinishedOfferScreen } from '@/components/responder/finished-offer-screen';
 import { NextOfferStrip } from '@/components/responder/next-offer-strip';
-import { TestBadge } from '@/components/test-mode/test-badge';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { useLatestFix } from '@/hooks/use-latest-fix';
 import { useOffers } from '@/hooks/use-offers';
@@ -15,10 +16,9 @@ import { navigateBack } from '@/lib/navigation';
 import type { AcceptedOffer } from '@/stores/responder/offer';
 import { findOffer } from '@/stores/responder/offer-selectors';
 
-import { SceneActions } from './scene-actions';
+import { AcceptanceActions } from './acceptance-actions';
 import { SceneMap } from './scene-map';
 import { ScenePanel } from './scene-panel';
-import { WithdrawButton } from './withdraw-button';
 
 function ActiveAcceptance({ offer }: { offer: AcceptedOffer }): ReactElement {
   const { t } = useTranslation();
@@ -31,17 +31,17 @@ function ActiveAcceptance({ offer }: { offer: AcceptedOffer }): ReactElement {
     <Screen
       layout="fill"
       banner={<NextOfferStrip incidentId={incidentId} />}
-      title={t(isTest ? 'request.testTitle' : 'navigate.realTitle')}
-      onBack={navigateBack}
-      headerAction={<WithdrawButton incidentId={incidentId} />}
-      footer={<SceneActions offer={offer} />}
+      footer={<AcceptanceActions offer={offer} />}
     >
+      <View className="absolute start-2 top-2 z-10 rounded-full bg-card">
+        <IconButton
+          icon={ArrowLeft}
+          label={t('common.back')}
+          onPress={navigateBack}
+          isDirectional
+        />
+      </View>
       <SceneMap scene={scene} responder={fix} aeds={view?.aeds ?? []} isTest={isTest} />
-      {isTest ? (
-        <View className="absolute start-4 top-4">
-          <TestBadge />
-        </View>
-      ) : null}
       <ScenePanel offer={offer} />
     </Screen>
   );

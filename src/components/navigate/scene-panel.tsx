@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 
 import { FalseAlarmReport } from '@/components/responder/false-alarm-report';
 import { TravelFigures } from '@/components/responder/travel-figures';
+import { TestBadge } from '@/components/test-mode/test-badge';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
@@ -15,6 +16,7 @@ import type { AcceptedOffer } from '@/stores/responder/offer';
 
 import { AcceptanceNotice } from './acceptance-notice';
 import { AedRow } from './aed-row';
+import { SceneShortcuts } from './scene-shortcuts';
 import { TaskSummary } from './task-summary';
 
 function ReporterCard({ offer: { scene, view } }: { offer: AcceptedOffer }): ReactElement {
@@ -52,12 +54,18 @@ export function ScenePanel({ offer }: { offer: AcceptedOffer }): ReactElement {
   const isFetchingAed = view?.response.task === 'aed';
   const aedRow = <AedRow aeds={view?.aeds ?? []} />;
   return (
-    <View className="max-h-[58%] border-y border-outline">
+    <View className="max-h-[60%] border-y border-outline">
       <ScrollView tabIndex={0}>
         <View className="w-full max-w-column gap-3 self-center px-4 py-3">
           <TaskSummary offer={offer} />
           <AcceptanceNotice offer={offer} />
-          <TravelFigures scene={scene} />
+          <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+            <View className="shrink grow basis-52">
+              <TravelFigures scene={scene} />
+            </View>
+            {offer.isTest ? <TestBadge /> : null}
+          </View>
+          <SceneShortcuts offer={offer} />
           {isFetchingAed ? aedRow : null}
           <ReporterCard offer={offer} />
           {isFetchingAed ? null : aedRow}

@@ -35,10 +35,10 @@ export function TaskSummary({ offer }: { offer: AcceptedOffer }): ReactElement {
   }, [haptics, task]);
 
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-start gap-3">
       <IconCircle icon={TASK_ICONS[task]} tone={offer.isTest ? 'test' : 'emergency'} size={48} />
       <View aria-live="assertive" className="flex-1">
-        <Text variant="title" headingLevel={2}>
+        <Text variant="title" headingLevel={1}>
           {title}
         </Text>
         <Text variant="caption" color="muted">

@@ -36,7 +36,7 @@ export function RequestHero({ isTest }: { isTest: boolean }): ReactElement {
 
   return (
     <View
-      className="grow items-center justify-center gap-1 p-4"
+      className="grow items-center justify-center gap-1 px-1 py-4"
       style={{ backgroundColor: colors[background] }}
     >
       {hasEmblem ? (
@@ -70,7 +70,7 @@ export function RequestHero({ isTest }: { isTest: boolean }): ReactElement {
           {title}
         </Text>
         <Text color={content} align="center">
-          {t(isTest ? 'request.testSummary' : 'request.question')}
+          {t(isTest ? 'request.testSummary' : 'request.realSummary')}
         </Text>
       </View>
     </View>

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@nearhand/domain/duration';
+import { POLL_INTERVAL_MS } from '@nearhand/domain/limits';
 
 import { isRefusal } from '@/api/api-error';
 
@@ -7,8 +7,6 @@ import type { OfferRepository } from './offer-repository';
 import { findAcceptance } from './offer-selectors';
 import type { Outbox } from './outbox';
 import { runWhenReachable } from './retry-triggers';
-
-const POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Keeps the active acceptance's task and note current. Without one, no timer runs. */
 export function startAcceptancePolling(

@@ -23,7 +23,7 @@ const getAlarmName = ({ isTest }: Offer): 'testAlert' | 'realAlert' =>
 function describeDistance({ language, position, services }: Core, offer: OpenOffer): string {
   const { t } = language.i18n;
   const { fix } = position.state.getState();
-  if (fix === null) return t('request.question');
+  if (fix === null) return t('request.realSummary');
   const { formatAge, formatDistance } = language.state.getState().formatters;
   const distance = formatDistance(computeDistanceM(fix, offer.scene));
   const fixAgeMs = services.clock.now() - fix.timestamp;

@@ -10,7 +10,8 @@ import { createPersistedStore } from '../persisted-store';
 import { coordinatesSchema, type Outcome } from './offer';
 import type { OfferRepository } from './offer-repository';
 
-const RETRY_DELAY_MS = 5 * SECOND_MS;
+/** Counted from the start of an attempt, so that one that timed out is repeated at once. */
+const RETRY_INTERVAL_MS = 5 * SECOND_MS;
 
 const REFUSAL_OUTCOMES: Partial<Record<string, Outcome>> = {
   already_responding: 'alreadyResponding',
@@ -59,6 +60,7 @@ const requiresAcceptance = ({ action }: OutboxEntry): boolean =>
   action === 'accept' || action === 'arrived';
 
 export function createOutbox({ api, services }: Core, repository: OfferRepository): Outbox {
+  const { clock } = services;
   const state = createPersistedStore<OutboxState>(services, {
     key: 'responder-outbox',
     version: 1,
@@ -110,10 +112,11 @@ export function createOutbox({ api, services }: Core, repository: OfferRepositor
     isFlushing = true;
     cancelRetry?.();
     for (let entry = getNextEntry(); entry !== undefined; entry = getNextEntry()) {
+      const retryTime = clock.now() + RETRY_INTERVAL_MS;
       const isDelivered = await deliverEntry(entry);
       state.setState({ hasFailed: !isDelivered });
       if (!isDelivered) {
-        cancelRetry = services.clock.setTimer(RETRY_DELAY_MS, flushEntries);
+        cancelRetry = clock.setTimer(Math.max(0, retryTime - clock.now()), flushEntries);
         break;
       }
       removeEntries((candidate) => candidate === entry);

@@ -35,7 +35,9 @@ export function createServerEventHandler(
     const profile = session.getProfile();
     if (profile === null || isKnown(alert.incidentId, isFromSnapshot)) return false;
     if (connection.getServerTime() - Date.parse(alert.createdAt) >= OFFER_TTL_MS) return false;
-    return alert.isTest || (profile.isResponder && !quietTime.isQuiet());
+    // The snapshot that follows a switch-on can arrive before the updated profile.
+    const isResponder = profile.isResponder || isFromSnapshot;
+    return alert.isTest || (isResponder && !quietTime.isQuiet());
   }
 
   function isInRange(alert: AlertData): boolean {
