@@ -13,7 +13,7 @@ const MISSING_DATABASE_SQLSTATE = '3D000';
 /** Exists on every PostgreSQL, so `create database` and `drop database` connect to it. */
 export const MAINTENANCE_DATABASE = 'postgres';
 
-/** Connects as the current OS user, by socket if there is one: Debian wants a password on TCP. */
+/** Connects as the current OS user, by socket if there is one: Debian needs a password on TCP. */
 export function getLocalDatabaseUrl(databaseName: string): string {
   const port = process.env.PGPORT || '5432';
   const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>

@@ -13,7 +13,7 @@ export interface ReceivedMail {
   isEncrypted: boolean;
 }
 
-export interface MailSink {
+interface MailSink {
   /** The value for SMTP_URL. */
   url: string;
   close(): Promise<void>;
