@@ -50,7 +50,10 @@ export async function buildApp(context: Context, settings: Settings, hub: Stream
     throw new ApiError('not_found');
   });
   registerBodyParsers(app);
+  // Before the requests are drained, so that phones move to another server at once.
+  app.addHook('preClose', async () => hub.close());
   registerRequestLog(app, context);
+  registerRequestDraining(app);
   await registerResponseHeaders(app, settings.webOrigins);
   registerAuthentication(app, context);
 
@@ -64,9 +67,5 @@ export async function buildApp(context: Context, settings: Settings, hub: Stream
   registerFalseAlarmRoute(app, context);
   registerHistoryRoutes(app, context);
   registerAlertStreamRoute(app, hub);
-
-  // Streams never finish by themselves, so they are closed before the requests are drained.
-  app.addHook('preClose', async () => hub.close());
-  registerRequestDraining(app);
   return app;
 }

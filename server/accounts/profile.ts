@@ -31,7 +31,7 @@ async function releasePushEndpoint({ database }: Transaction, endpoint: string):
     .where(eq(userProfiles.pushEndpoint, endpoint));
 }
 
-/** An endpoint that is registered in parallel with its session's sign-out would never be cleared. */
+/** An endpoint registered just after its session's sign-out would never be cleared. */
 async function assertSessionExists({ database }: Transaction, sessionId: string): Promise<void> {
   const sessionCount = await database.$count(sessions, eq(sessions.id, sessionId));
   if (sessionCount === 0) throw new ApiError('unauthorized');

@@ -8,7 +8,7 @@ import { pushToAudience, pushToUsers } from './push-jobs';
 import { publishEvent } from './stream-messages';
 import { getAudienceTopics, toUserTopic } from './topics';
 
-// Decides who hears of what, by stream and by push. Nothing is sent until the transaction commits.
+// Selects the stream and push recipients of each event. Nothing is sent before the commit.
 
 function publishChange(
   { database }: Transaction,

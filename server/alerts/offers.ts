@@ -8,7 +8,7 @@ import { getRaisedAt } from '../incidents/status';
 import { type Incident, incidents, responseRequests } from '../incidents/tables';
 import { getAudienceTopics, type Topic } from './topics';
 
-export interface OpenOffer {
+interface OpenOffer {
   alert: AlertData;
   topics: Topic[];
   /** The reporter, and those who have answered. */

@@ -2,6 +2,7 @@ import type { OutgoingHttpHeaders } from 'node:http';
 
 import { z } from 'zod';
 
+import { ApiError } from '../http/api-error';
 import type { App } from '../http/route-schemas';
 import type { StreamHub } from './stream-hub';
 
@@ -14,10 +15,17 @@ export function registerAlertStreamRoute(app: App, hub: StreamHub): void {
   app.get(
     '/alerts',
     {
+      config: { isStream: true },
       exposeHeadRoute: false,
       schema: { summary: 'Open the alert stream', response: { 200: STREAM_RESPONSE } },
     },
     (request, reply) => {
+      const { socket } = reply.raw;
+      if (socket === null) {
+        throw new ApiError('invalid_input', {
+          message: 'The stream cannot be a pipelined request',
+        });
+      }
       reply.hijack();
       // Without chunked encoding the body ends with the connection, so one buffer can be written
       // to every socket as it is.
@@ -30,7 +38,9 @@ export function registerAlertStreamRoute(app: App, hub: StreamHub): void {
         'x-accel-buffering': 'no',
       });
       reply.raw.flushHeaders();
-      hub.addStream(request.socket, request.session);
+      // Lets the response and Fastify's objects be collected while the stream stays open.
+      reply.raw.detachSocket(socket);
+      hub.addStream(socket, request.session);
     },
   );
 }

@@ -12,7 +12,7 @@ export const CONNECTION_TIMEOUTS = {
   connectionTimeoutMillis: 8000,
   statement_timeout: 7000,
   query_timeout: 8000,
-  // Releases the row locks of a server that vanished in the middle of a transaction.
+  // Releases the row locks of a server that is lost in the middle of a transaction.
   idle_in_transaction_session_timeout: 15_000,
 } satisfies ClientConfig;
 

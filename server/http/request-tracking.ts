@@ -9,6 +9,13 @@ import type { App } from './route-schemas';
 
 const DRAIN_TIMEOUT_MS = 9000;
 
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The response never finishes, so a shutdown does not wait for it. */
+    isStream?: boolean;
+  }
+}
+
 /** Records the route's pattern, never the URL, the client's address or the user. */
 export function registerRequestLog(app: App, { metrics }: Context): void {
   app.addHook('onResponse', (request, reply, done) => {
@@ -26,9 +33,12 @@ export function registerRequestLog(app: App, { metrics }: Context): void {
 /** Makes `app.close()` wait for requests in flight before it destroys the connections. */
 export function registerRequestDraining(app: App): void {
   const openResponses = new Set<ServerResponse>();
-  app.server.on('request', (_request, response) => {
-    openResponses.add(response);
-    response.on('close', () => openResponses.delete(response));
+  app.addHook('onRequest', (request, { raw: response }, done) => {
+    if (!request.routeOptions.config.isStream) {
+      openResponses.add(response);
+      response.on('close', () => openResponses.delete(response));
+    }
+    done();
   });
 
   app.addHook('preClose', async () => {

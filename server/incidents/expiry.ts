@@ -39,7 +39,7 @@ async function endExpiredIncidents(transaction: Transaction): Promise<void> {
   for (const incident of expiredIncidents) await endIncident(transaction, incident, 'expired');
 }
 
-/** No response depends on this task. It erases notes and emits `ended`. Returns its stop function. */
+/** Erases notes and emits `ended`; no route depends on it. Returns its stop function. */
 export function startExpiryTask(context: Context): () => Promise<void> {
   return startPeriodicTask({
     intervalMs: EXPIRY_INTERVAL_MS,

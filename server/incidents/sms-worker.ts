@@ -46,7 +46,7 @@ function recordGatewayResult(context: Context, incidentId: string, isSent: boole
   });
 }
 
-/** A failed send is not retried automatically: the reporter sees it and has Retry and the composer. */
+/** A failed send is not retried automatically: the reporter has Retry and the composer. */
 export function startSmsWorker(context: Context, gateway: SmsGateway): Worker {
   return startWorker<SmsJob>(context, {
     queue: 'sms',

@@ -14,7 +14,7 @@ export const GATEWAY_TIMEOUT_MS = 5000;
 /** The job of a killed worker runs again after `expireInSeconds`. */
 const JOB_OPTIONS = { expireInSeconds: 10, retryLimit: 20, retryDelay: 1 };
 
-export interface NewJob<Data> {
+interface NewJob<Data> {
   /** Holds ids only, never a position, address, phone number or push endpoint. */
   data: Data;
   /** Higher runs first. */

@@ -24,7 +24,7 @@ interface PeriodicTask {
   onError(error: unknown): void;
 }
 
-/** Runs now, then `intervalMs` after each run. The returned function stops it and awaits its run. */
+/** Runs now, then `intervalMs` after each run. Returns a stop function that awaits the run. */
 export function startPeriodicTask({ intervalMs, run, onError }: PeriodicTask): () => Promise<void> {
   let timer: NodeJS.Timeout | undefined;
   let currentRun = runAndReschedule();

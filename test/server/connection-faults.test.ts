@@ -1,14 +1,20 @@
+import { once } from 'node:events';
+
+import { STREAM_HEARTBEAT_INTERVAL_MS } from '@nearhand/domain/limits';
+
 import { STREAMS_CHANNEL } from '../../server/alerts/stream-messages';
 import { buildUpload, sendRequest } from './helpers/api-client';
 import { terminateConnections } from './helpers/database-state';
-import { createDatabaseForTest, startServerForTest } from './helpers/lifecycle';
+import { addCleanup, createDatabaseForTest, startServerForTest } from './helpers/lifecycle';
 import { openStream } from './helpers/streams';
 import { startDatabaseProxy } from './helpers/tcp-proxy';
 import { createResponder, createUser, createUsers } from './helpers/users';
-import { waitUntil } from './helpers/wait-until';
+import { waitForAssertion } from './helpers/wait-for-assertion';
 
 const waitUntilHealthy = (serverUrl: string) =>
-  waitUntil(async () => expect((await sendRequest(serverUrl, 'GET', '/health')).status).toBe(200));
+  waitForAssertion(async () =>
+    expect((await sendRequest(serverUrl, 'GET', '/health')).status).toBe(200),
+  );
 
 async function startServerBehindDatabaseProxy() {
   const database = await createDatabaseForTest();
@@ -52,7 +58,7 @@ describe('an unreachable database', () => {
     const incidentId = await reporter.raiseAlert();
     proxy.setMode('forward');
 
-    await waitUntil(() =>
+    await waitForAssertion(() =>
       expect(stream.events).toMatchObject([
         { kind: 'snapshot', alerts: [] },
         { kind: 'snapshot', alerts: [{ incidentId }] },
@@ -80,8 +86,10 @@ it('delivers every acknowledged incident while database connections are cut repe
 
   expect(acknowledgedIds).not.toEqual([]);
   for (const incidentId of acknowledgedIds) {
-    await waitUntil(() => expect(JSON.stringify(stream.events)).toContain(incidentId));
-    await waitUntil(() => expect(JSON.stringify(server.pushGateway.sent)).toContain(incidentId));
+    await waitForAssertion(() => expect(JSON.stringify(stream.events)).toContain(incidentId));
+    await waitForAssertion(() =>
+      expect(JSON.stringify(server.pushGateway.sent)).toContain(incidentId),
+    );
   }
 });
 
@@ -98,7 +106,7 @@ it('drops a stream whose reader stalls, and keeps serving the others', async () 
     topics: [`user:${stalledUser.id}`],
     event: { kind: 'changed', incidentId: '%7000s' },
   };
-  await waitUntil(async () => {
+  await waitForAssertion(async () => {
     await server.database.query(
       'select pg_notify($1, format($2, index)) from generate_series(1, 300) as index',
       [STREAMS_CHANNEL, JSON.stringify(message)],
@@ -109,4 +117,18 @@ it('drops a stream whose reader stalls, and keeps serving the others', async () 
 
   const incidentId = await (await createUser(server)).raiseAlert();
   await healthyStream.waitForEvent({ kind: 'alert', incidentId });
+});
+
+it('sends a heartbeat on an idle stream', async () => {
+  // Timeouts and scheduling stay real, because the server does real I/O.
+  jest.useFakeTimers({
+    doNotFake: ['Date', 'nextTick', 'queueMicrotask', 'setImmediate', 'setTimeout', 'clearTimeout'],
+  });
+  addCleanup(() => jest.useRealTimers());
+  const server = await startServerForTest();
+  const { response } = await openStream(await createUser(server));
+
+  jest.advanceTimersByTime(STREAM_HEARTBEAT_INTERVAL_MS);
+
+  expect(await once(response, 'data')).toEqual([': heartbeat\n\n']);
 });

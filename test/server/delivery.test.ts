@@ -11,7 +11,7 @@ import {
   TEST_NUMBER,
   type TestUser,
 } from './helpers/users';
-import { waitUntil } from './helpers/wait-until';
+import { waitForAssertion } from './helpers/wait-for-assertion';
 
 const server = useSharedServer();
 
@@ -97,7 +97,7 @@ describe('streams', () => {
     const [incidentId, ...streams] = await Promise.all([upload, ...earlyStreams, ...lateStreams]);
     for (const { events } of streams) {
       expect(events[0]).toMatchObject({ kind: 'snapshot' });
-      await waitUntil(() => expect(JSON.stringify(events)).toContain(incidentId));
+      await waitForAssertion(() => expect(JSON.stringify(events)).toContain(incidentId));
     }
   });
 

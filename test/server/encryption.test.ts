@@ -11,7 +11,7 @@ import { sendRequest } from './helpers/api-client';
 import { addCleanup, createDatabaseForTest, startServerForTest } from './helpers/lifecycle';
 import { startServerProcess } from './helpers/processes';
 import { createResponder, createUser } from './helpers/users';
-import { waitUntil } from './helpers/wait-until';
+import { waitForAssertion } from './helpers/wait-for-assertion';
 
 let directory: string;
 let keyPair: { cert: Buffer; key: Buffer };
@@ -47,11 +47,11 @@ describe('with its own certificate, the server', () => {
     addCleanup(() => response.destroy());
     let receivedText = '';
     response.on('data', (chunk: Buffer) => (receivedText += chunk));
-    await waitUntil(() => expect(receivedText).toMatch(/^event: snapshot/));
+    await waitForAssertion(() => expect(receivedText).toMatch(/^event: snapshot/));
 
     const incidentId = await (await createUser(plainServer)).raiseAlert();
 
-    await waitUntil(() =>
+    await waitForAssertion(() =>
       expect(receivedText).toContain(`event: alert\ndata: {"incidentId":"${incidentId}"`),
     );
   });

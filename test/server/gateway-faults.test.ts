@@ -5,7 +5,7 @@ import { addCleanup, startServerForTest } from './helpers/lifecycle';
 import { openStream } from './helpers/streams';
 import { startTcpProxy } from './helpers/tcp-proxy';
 import { createResponder, createUser, createUsers, type TestUser } from './helpers/users';
-import { waitUntil } from './helpers/wait-until';
+import { waitForAssertion } from './helpers/wait-for-assertion';
 
 const throwError = () => Promise.reject(new Error('The gateway is down'));
 const hangForever = () => new Promise<void>(() => undefined);
@@ -28,7 +28,7 @@ describe('the push gateway', () => {
 
       await (await createUser(server)).raiseAlert();
 
-      await waitUntil(() => expect(server.pushGateway.sent).toHaveLength(responders.length));
+      await waitForAssertion(() => expect(server.pushGateway.sent).toHaveLength(responders.length));
       expect(new Set(server.pushGateway.sent.map(({ endpoint }) => endpoint)).size).toBe(
         responders.length,
       );
@@ -65,14 +65,14 @@ describe('the push gateway', () => {
 
     await (await createUser(server)).raiseAlert();
 
-    await waitUntil(() => expect(server.pushGateway.sent.length).toBe(5000));
+    await waitForAssertion(() => expect(server.pushGateway.sent.length).toBe(5000));
     expect(maxPendingCount).toBeLessThan(2500);
   });
 });
 
 describe('the SMS gateway', () => {
   const waitForSmsStatus = (reporter: TestUser, incidentId: string, expectedStatus: string) =>
-    waitUntil(async () =>
+    waitForAssertion(async () =>
       expect((await reporter.getIncident(incidentId)).body.smsStatus).toBe(expectedStatus),
     );
 
@@ -150,14 +150,14 @@ describe('the mail server', () => {
     const stalledRequests = runInParallel(6, (index) =>
       requestCode(`stalled-${index}@example.org`),
     );
-    await waitUntil(() => expect(proxy.sockets.size).toBe(6));
+    await waitForAssertion(() => expect(proxy.sockets.size).toBe(6));
     await reporter.raiseAlert();
     expect(proxy.sockets.size).toBe(6);
 
     expect((await stalledRequests).map(({ body }) => body.code)).toEqual(
       Array(6).fill('mail_unavailable'),
     );
-    await waitUntil(() => expect(proxy.sockets.size).toBe(0));
+    await waitForAssertion(() => expect(proxy.sockets.size).toBe(0));
   });
 
   it("recovers, and the failed requests have not used up the address's limit", async () => {

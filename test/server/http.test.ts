@@ -2,7 +2,7 @@ import { sendRequest } from './helpers/api-client';
 import { useSharedServer } from './helpers/lifecycle';
 import { openStream } from './helpers/streams';
 import { createResponder, createUser } from './helpers/users';
-import { waitUntil } from './helpers/wait-until';
+import { waitForAssertion } from './helpers/wait-for-assertion';
 
 const WEB_ORIGIN = 'https://app.example.org';
 const EXPECTED_HEADERS = {
@@ -81,7 +81,7 @@ describe('a server with a web origin and metrics', () => {
     await openStream(await createResponder(server));
     await (await createUser(server)).raiseAlert();
     const streamCount = (await server.database.query('table open_streams')).length;
-    await waitUntil(async () => {
+    await waitForAssertion(async () => {
       const text = await (await fetch(`${server.metricsUrl}/metrics`)).text();
       expect(text).toContain('nearhand_fan_out_seconds_count 1\n');
       expect(text).toContain(`nearhand_open_streams ${streamCount}\n`);

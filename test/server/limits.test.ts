@@ -13,7 +13,7 @@ import {
   TEST_NUMBER,
   type TestUser,
 } from './helpers/users';
-import { waitUntil } from './helpers/wait-until';
+import { waitForAssertion } from './helpers/wait-for-assertion';
 
 // Requests alternate between two servers that share nothing but the database and the time.
 const options = { environment: { TRUST_PROXY: '127.0.0.1' }, hasPushGateway: false };
@@ -201,7 +201,7 @@ describe('limits across two servers', () => {
       const rowsBefore = await server.database.query('table open_streams');
       for (let index = 0; index < 6; index += 1) {
         (await openStream(pickClient(user, index))).response.destroy();
-        await waitUntil(async () =>
+        await waitForAssertion(async () =>
           expect(await server.database.query('table open_streams')).toHaveLength(rowsBefore.length),
         );
       }

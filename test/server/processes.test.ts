@@ -8,7 +8,7 @@ import { getFaultyServerArgs, runScript, startServerProcess } from './helpers/pr
 import { openStream } from './helpers/streams';
 import { startDatabaseProxy } from './helpers/tcp-proxy';
 import { createResponder, createUser, createUsers, TEST_NUMBER } from './helpers/users';
-import { waitUntil } from './helpers/wait-until';
+import { waitForAssertion } from './helpers/wait-for-assertion';
 
 describe('several processes on one database', () => {
   async function startProcessesTogether() {
@@ -19,7 +19,11 @@ describe('several processes on one database', () => {
 
   it('migrate and purge once', async () => {
     const { database, servers } = await startProcessesTogether();
-    for (const { child } of servers) child.kill('SIGTERM');
+    for (const { url, child } of servers) {
+      // An answer shows that the signal handlers are installed.
+      await sendRequest(url, 'GET', '/health');
+      child.kill('SIGTERM');
+    }
     const exits = await Promise.all(servers.map(({ exit }) => exit));
     expect(await database.query('table drizzle.__drizzle_migrations')).toHaveLength(
       journal.entries.length,
@@ -41,18 +45,18 @@ describe('several processes on one database', () => {
     const killedServer = await startServerProcess(database, { args: getFaultyServerArgs('hang') });
     const responders = await createUsers(killedServer, 2500, { country: 'DE' });
     await (await createUser(killedServer)).raiseAlert();
-    await waitUntil(() => expect(killedServer.output.stdout).toContain('push send started'));
-    await waitUntil(() => expect(killedServer.output.stdout).toContain('sms send started'));
+    await waitForAssertion(() => expect(killedServer.output.stdout).toContain('push send started'));
+    await waitForAssertion(() => expect(killedServer.output.stdout).toContain('sms send started'));
 
     killedServer.child.kill('SIGKILL');
     const { pushGateway, smsGateway } = await startServerForTest({ database });
 
-    await waitUntil(() =>
+    await waitForAssertion(() =>
       expect(new Set(pushGateway.sent.map(({ endpoint }) => endpoint)).size).toBe(
         responders.length,
       ),
     );
-    await waitUntil(() => expect(smsGateway.sent).toHaveLength(1));
+    await waitForAssertion(() => expect(smsGateway.sent).toHaveLength(1));
   });
 });
 
@@ -68,7 +72,7 @@ describe('the release server', () => {
     await lockHolder.query('begin');
     await lockHolder.query('select from user_profiles where id = $1 for update', [reporter.id]);
     const upload = reporter.request('POST', '/incidents', buildUpload());
-    await waitUntil(async () => {
+    await waitForAssertion(async () => {
       const blockedQueries = await database.query(
         "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
       );
@@ -91,7 +95,7 @@ describe('the release server', () => {
       const requests = runInParallel(12, () => user.request('PATCH', '/me', { alertRadiusKm: 4 }));
       await Promise.all([requests, terminateConnections(database)]);
     }
-    await waitUntil(async () => expect((await user.request('GET', '/me')).status).toBe(200));
+    await waitForAssertion(async () => expect((await user.request('GET', '/me')).status).toBe(200));
     expect(server.output.stderr).toBe('');
   });
 
@@ -146,7 +150,7 @@ it('logs no personal data, even when the gateways and the database fail', async 
   await database.query('alter table incidents add check (note is null)');
   expect((await reporter.request('PATCH', `/incidents/${incidentId}`, { note })).status).toBe(500);
   for (const message of ['Push sends failed', 'SMS send failed', 'Request failed']) {
-    await waitUntil(() => expect(server.output.stdout).toContain(message));
+    await waitForAssertion(() => expect(server.output.stdout).toContain(message));
   }
 
   const log = server.output.stdout + server.output.stderr;

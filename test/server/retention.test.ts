@@ -8,7 +8,7 @@ import { dumpDatabase, findLeaks, waitForEmptyJobQueues } from './helpers/databa
 import { startServerForTest } from './helpers/lifecycle';
 import { runScript } from './helpers/processes';
 import { createResponder, createUser, TEST_NUMBER } from './helpers/users';
-import { waitUntil } from './helpers/wait-until';
+import { waitForAssertion } from './helpers/wait-for-assertion';
 
 const NOTE = 'Third floor, bell Meier';
 
@@ -140,7 +140,7 @@ describe("the note and the acceptors' positions are erased", () => {
   it('at expiry', async () => {
     const { server } = await arrangeIncident();
     server.clock.advance(INCIDENT_TTL_MS);
-    await waitUntil(async () =>
+    await waitForAssertion(async () =>
       expect(await findStoredValues(server, [NOTE, NEAR_SCENE.lat])).toEqual([]),
     );
   });
@@ -151,7 +151,7 @@ it('a pending retry holds ids, and no position or endpoint', async () => {
   const responder = await createResponder(server);
   server.pushGateway.onSend = (push) => Promise.reject(new Error(JSON.stringify(push)));
   await (await createUser(server)).raiseAlert();
-  await waitUntil(async () => {
+  await waitForAssertion(async () => {
     const jobs = JSON.stringify(await server.database.query('select data, output from pgboss.job'));
     expect(findLeaks(jobs, [responder.id, responder.pushEndpoint, '52.52'])).toEqual([
       responder.id,

@@ -1,6 +1,6 @@
 import type { TestDatabase } from '@test/support/database';
 
-import { waitUntil } from './wait-until';
+import { waitForAssertion } from './wait-for-assertion';
 
 /** Every row of every table in every schema, as text. */
 export async function dumpDatabase(database: TestDatabase) {
@@ -12,7 +12,7 @@ export async function dumpDatabase(database: TestDatabase) {
 }
 
 export function waitForEmptyJobQueues(database: TestDatabase) {
-  return waitUntil(async () => expect(await database.query('table pgboss.job')).toEqual([]));
+  return waitForAssertion(async () => expect(await database.query('table pgboss.job')).toEqual([]));
 }
 
 /** Ends the connections to `database` only, the LISTEN connection included. */

@@ -6,7 +6,7 @@ import type { TestDatabase } from '@test/support/database';
 
 import { type ReceivedMail, startMailSink } from '../../../dev/server/mail-sink';
 import { addCleanup } from './lifecycle';
-import { waitUntil } from './wait-until';
+import { waitForAssertion } from './wait-for-assertion';
 
 const PROJECT_ROOT = path.join(__dirname, '../../..');
 
@@ -56,7 +56,7 @@ export async function startServerProcess(
     ...environment,
   });
   const { output } = script;
-  await waitUntil(() => expect(output.stdout + output.stderr).toContain('Server started'));
+  await waitForAssertion(() => expect(output.stdout + output.stderr).toContain('Server started'));
   const url = output.stdout.match(/"url":"(.+?)"/)?.[1] ?? '';
   return { ...script, url, database, mails };
 }

@@ -5,7 +5,7 @@ import { get, type IncomingMessage } from 'node:http';
 import { STREAMS_CHANNEL } from '../../../server/alerts/stream-messages';
 import { toUserTopic } from '../../../server/alerts/topics';
 import type { TestUser } from './users';
-import { waitUntil } from './wait-until';
+import { waitForAssertion } from './wait-for-assertion';
 
 async function publishToUser(user: TestUser, event: object) {
   const message = { type: 'event', topics: [toUserTopic(user.id)], event };
@@ -30,13 +30,15 @@ export async function openStream(user: TestUser, headers: Record<string, string>
     events: [] as Record<string, unknown>[],
     isClosed: false,
     waitForEvent: (expected: object) =>
-      waitUntil(() => expect(stream.events).toContainEqual(expect.objectContaining(expected))),
-    waitForClose: () => waitUntil(() => expect(stream.isClosed).toBe(true)),
+      waitForAssertion(() =>
+        expect(stream.events).toContainEqual(expect.objectContaining(expected)),
+      ),
+    waitForClose: () => waitForAssertion(() => expect(stream.isClosed).toBe(true)),
     /** Resolves with every event committed so far, by sending a marker event after them. */
     async flushEvents() {
       const expectedCount = markerCount + 1;
       await publishToUser(user, { kind: 'changed', incidentId: markerId });
-      await waitUntil(() => expect(markerCount).toBe(expectedCount));
+      await waitForAssertion(() => expect(markerCount).toBe(expectedCount));
       return stream.events;
     },
   };
@@ -57,6 +59,6 @@ export async function openStream(user: TestUser, headers: Record<string, string>
   request.on('error', markClosed);
   response.on('close', markClosed);
 
-  await once(response, 'data');
+  while (stream.events.length === 0) await once(response, 'data');
   return stream;
 }

@@ -4,7 +4,7 @@ const POLL_INTERVAL_MS = 40;
 const TIMEOUT_MS = 45_000;
 
 /** Repeats `assertion` until it passes, and rethrows its last failure at the timeout. */
-export async function waitUntil(assertion: () => unknown) {
+export async function waitForAssertion(assertion: () => unknown) {
   const deadline = Date.now() + TIMEOUT_MS;
   for (;;) {
     try {
