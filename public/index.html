@@ -7,6 +7,8 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
+    <!-- A route in the Referer header would reveal that this browser was shown a request. -->
+    <meta name="referrer" content="strict-origin" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

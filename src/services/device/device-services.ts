@@ -13,7 +13,7 @@ import { createNetwork } from './network';
 import { createNotifier } from './notifier';
 import type { Settings } from './settings';
 import { sharing } from './sharing';
-import { sounds } from './sounds';
+import { createSoundPlayer } from './sounds';
 import { createStorage } from './storage';
 import { systemSettings } from './system-settings';
 import { createTileMap } from './tile-map';
@@ -38,7 +38,7 @@ export function createDeviceServices({ apiUrl, mapboxToken }: Settings): DeviceS
     network: createNetwork(apiUrl),
     notifier: createNotifier(),
     sharing,
-    sounds,
+    sounds: createSoundPlayer(),
     storage: createStorage(),
     systemSettings,
     TileMap: mapboxToken === null ? null : createTileMap(mapboxToken),

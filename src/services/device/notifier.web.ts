@@ -2,7 +2,7 @@ import { createEmitter } from '@/lib/emitter';
 
 import type { NotificationTarget, Notifier } from '../notifier';
 import type { PermissionStatus } from '../system-settings';
-import { sounds } from './sounds.web';
+import { playSound } from './sounds.web';
 
 function getPermission(): PermissionStatus {
   // Safari on iOS has no Notification API in a tab.
@@ -27,8 +27,7 @@ export function createNotifier(): Notifier {
     configureChannels: async () => {},
     async show({ id, channel, title, body, target }) {
       // A browser's notification cannot carry a sound, and playing one needs no permission.
-      const hasOwnSound = channel !== 'status';
-      if (hasOwnSound) sounds.play(channel);
+      if (channel !== 'status') playSound(channel);
       if (getPermission() !== 'granted') return;
 
       closeNotification(id);

@@ -34,8 +34,10 @@ async function stopSound(sound: SoundName): Promise<void> {
   player?.pause();
 }
 
-export const sounds: SoundPlayer = {
-  preload: (sound) => void runSafely(logger, 'sound_load_failed', () => loadPlayer(sound)),
-  play: (sound) => void runSafely(logger, 'sound_play_failed', () => playSound(sound)),
-  stop: (sound) => void runSafely(logger, 'sound_stop_failed', () => stopSound(sound)),
-};
+export function createSoundPlayer(): SoundPlayer {
+  return {
+    preload: (sound) => void runSafely(logger, 'sound_load_failed', () => loadPlayer(sound)),
+    play: (sound) => void runSafely(logger, 'sound_play_failed', () => playSound(sound)),
+    stop: (sound) => void runSafely(logger, 'sound_stop_failed', () => stopSound(sound)),
+  };
+}

@@ -3,22 +3,39 @@ import { runSafely } from '../logger';
 import { logger } from './logger';
 import { SOUND_ASSETS } from './sound-assets';
 
-const audioElements: Partial<Record<SoundName, HTMLAudioElement>> = {};
+// Audio elements, because expo-audio leaves a blocked autoplay as an unhandled rejection.
+const downloads: Partial<Record<SoundName, Promise<HTMLAudioElement>>> = {};
 
-const loadAudio = (sound: SoundName): HTMLAudioElement =>
-  (audioElements[sound] ??= new Audio(String(SOUND_ASSETS[sound])));
+async function downloadAudio(sound: SoundName): Promise<HTMLAudioElement> {
+  const response = await fetch(String(SOUND_ASSETS[sound]), { priority: 'low' });
+  return new Audio(URL.createObjectURL(await response.blob()));
+}
 
-/** Uses the audio element, because expo-audio leaves a blocked autoplay as an unhandled rejection. */
-export const sounds: SoundPlayer = {
-  preload: (sound) => void loadAudio(sound),
-  play(sound) {
-    void runSafely(logger, 'sound_play_failed', () => {
-      const audio = loadAudio(sound);
-      // An element whose download failed does not retry by itself.
-      if (audio.error !== null) audio.load();
-      audio.currentTime = 0;
-      return audio.play();
-    });
-  },
-  stop: (sound) => audioElements[sound]?.pause(),
-};
+function startDownload(sound: SoundName): void {
+  downloads[sound] = downloadAudio(sound);
+  downloads[sound].catch(() =>
+    window.addEventListener('online', () => startDownload(sound), { once: true }),
+  );
+}
+
+export function playSound(sound: SoundName): void {
+  void runSafely(logger, 'sound_play_failed', async () => {
+    const audio = await downloads[sound];
+    if (audio === undefined) return;
+    audio.currentTime = 0;
+    await audio.play();
+  });
+}
+
+function stopSound(sound: SoundName): void {
+  void runSafely(logger, 'sound_stop_failed', async () => (await downloads[sound])?.pause());
+}
+
+/**
+ * Downloads every sound at once. A download on first play would fail offline, and would reveal to
+ * the web server that this browser is near an alert.
+ */
+export function createSoundPlayer(): SoundPlayer {
+  for (const sound of Object.keys(SOUND_ASSETS) as SoundName[]) startDownload(sound);
+  return { preload() {}, play: playSound, stop: stopSound };
+}
