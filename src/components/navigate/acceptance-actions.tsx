@@ -6,7 +6,9 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { Notice } from '@/components/ui/notice';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDeliveryStatus } from '@/hooks/use-delivery-status';
 import { useRuntime } from '@/hooks/use-runtime';
 import type { AcceptedOffer } from '@/stores/responder/offer';
@@ -36,13 +38,28 @@ function WithdrawButton({ incidentId }: { incidentId: string }): ReactElement {
   );
 }
 
+function ArrivalConfirmation(): ReactElement {
+  const label = useTranslation().t('navigate.arrived');
+  useAnnouncement(label);
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      className="min-h-14 flex-row items-center justify-center gap-2 rounded-xl bg-successSurface px-1 py-2"
+    >
+      <Icon as={CircleCheck} color="successContent" size={20} />
+      <Text variant="label" color="successContent">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
 function ArrivalButton({ offer }: { offer: AcceptedOffer }): ReactElement {
   const { t } = useTranslation();
   const { responder } = useRuntime();
   const isPending = useDeliveryStatus(offer.incidentId, 'arrived') !== 'idle';
-  if (offer.hasArrived && !isPending) {
-    return <Notice tone="success" icon={CircleCheck} title={t('navigate.arrived')} />;
-  }
+  if (offer.hasArrived && !isPending) return <ArrivalConfirmation />;
   return (
     <Button
       label={t('navigate.arrive')}

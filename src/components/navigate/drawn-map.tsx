@@ -10,7 +10,8 @@ import { useTheme } from '@/hooks/use-theme';
 import { createProjection, type Point, type Projection, type Size } from './map-projection';
 import { listMapSymbols, type MapContent } from './map-symbols';
 
-const EDGE_MARGIN = 16;
+const NORTH_ARROW_INSET = 32;
+const SCALE_BAR_INSET = 16;
 
 /** Concentric circles around the scene, one scale bar apart. */
 function DistanceRings({
@@ -86,15 +87,18 @@ function ScaleBar({ x, y, distanceM, width }: Point & Projection['scaleBar']): R
 
 function MapDrawing({ content, size }: { content: MapContent; size: Size }): ReactElement {
   const { scene, responder } = content;
-  const symbols = listMapSymbols(content, useTheme().colors);
+  const { colors, direction } = useTheme();
+  const symbols = listMapSymbols(content, colors);
   const positions = symbols.map(({ position }) => position);
   const { projectPosition, scaleBar } = createProjection(scene, positions, size);
   const scenePoint = projectPosition(scene);
+  // The back button takes the leading corner.
+  const northArrowX = direction === 'rtl' ? NORTH_ARROW_INSET : size.width - NORTH_ARROW_INSET;
   return (
     <Svg width={size.width} height={size.height}>
       <DistanceRings center={scenePoint} spacing={scaleBar.width} size={size} />
-      <NorthArrow x={size.width - 2 * EDGE_MARGIN} y={2 * EDGE_MARGIN} />
-      <ScaleBar x={EDGE_MARGIN} y={size.height - EDGE_MARGIN} {...scaleBar} />
+      <NorthArrow x={northArrowX} y={NORTH_ARROW_INSET} />
+      <ScaleBar x={SCALE_BAR_INSET} y={size.height - SCALE_BAR_INSET} {...scaleBar} />
       {responder ? <RouteLine from={projectPosition(responder)} to={scenePoint} /> : null}
       {symbols.map(({ id, position, shape }) => {
         const { x, y } = projectPosition(position);

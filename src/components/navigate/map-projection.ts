@@ -1,7 +1,7 @@
 import { computeBearing, computeDistanceM, type Coordinates } from '@nearhand/domain/geo';
 
 /** Leaves room for a pin above its point, and for the scale and the north arrow at the sides. */
-const PADDING = { top: 52, bottom: 24, horizontal: 80 };
+const PADDING = { top: 58, bottom: 28, horizontal: 80 };
 /** Stops the drawing from zooming in further than a fix is accurate. */
 const MIN_METERS_PER_PIXEL = 0.5;
 const SCALE_BAR_MAX_WIDTH = 64;

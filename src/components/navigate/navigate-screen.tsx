@@ -22,7 +22,7 @@ import { ScenePanel } from './scene-panel';
 
 function ActiveAcceptance({ offer }: { offer: AcceptedOffer }): ReactElement {
   const { t } = useTranslation();
-  const { incidentId, isTest, scene, view } = offer;
+  const { isTest, scene, view } = offer;
   const fix = useLatestFix();
   usePositionWatch();
   useScreenAwake();
@@ -30,7 +30,7 @@ function ActiveAcceptance({ offer }: { offer: AcceptedOffer }): ReactElement {
   return (
     <Screen
       layout="fill"
-      banner={<NextOfferStrip incidentId={incidentId} />}
+      banner={<NextOfferStrip currentOffer={offer} />}
       footer={<AcceptanceActions offer={offer} />}
     >
       <View className="absolute start-2 top-2 z-10 rounded-full bg-card">

@@ -51,22 +51,22 @@ function ReporterCard({ offer: { scene, view } }: { offer: AcceptedOffer }): Rea
 /** Everything below the map, the most important first. It scrolls when it does not fit. */
 export function ScenePanel({ offer }: { offer: AcceptedOffer }): ReactElement {
   const { scene, view } = offer;
-  const isFetchingAed = view?.response.task === 'aed';
+  const isFetchingAed = view?.response.task === 'aed' && !offer.hasArrived;
   const aedRow = <AedRow aeds={view?.aeds ?? []} />;
   return (
     <View className="max-h-[60%] border-y border-outline">
       <ScrollView tabIndex={0}>
         <View className="w-full max-w-column gap-3 self-center px-4 py-3">
           <TaskSummary offer={offer} />
-          <AcceptanceNotice offer={offer} />
           <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
             <View className="shrink grow basis-52">
               <TravelFigures scene={scene} />
             </View>
             {offer.isTest ? <TestBadge /> : null}
           </View>
-          <SceneShortcuts offer={offer} />
+          <AcceptanceNotice offer={offer} />
           {isFetchingAed ? aedRow : null}
+          <SceneShortcuts offer={offer} />
           <ReporterCard offer={offer} />
           {isFetchingAed ? null : aedRow}
           {view ? <FalseAlarmReport offer={offer} /> : null}

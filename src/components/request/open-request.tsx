@@ -32,7 +32,7 @@ function RequestBadges({ offer }: { offer: OpenOffer }): ReactElement {
   useNow(10 * SECOND_MS);
   const age = useFormatters().formatAge(connection.getServerTime() - offer.raisedAt);
   return (
-    <View className="shrink flex-row flex-wrap justify-end gap-2">
+    <View className="shrink flex-row flex-wrap justify-end gap-2 py-1">
       <Badge label={t('request.raised', { age })} icon={Clock} />
       {offer.isTest ? <TestBadge /> : null}
     </View>
@@ -71,7 +71,7 @@ export function OpenRequest({ offer }: { offer: OpenOffer }): ReactElement {
 
   return (
     <Screen
-      banner={<NextOfferStrip incidentId={incidentId} />}
+      banner={<NextOfferStrip currentOffer={offer} />}
       onBack={navigateBack}
       headerAction={<RequestBadges offer={offer} />}
       footer={footer}

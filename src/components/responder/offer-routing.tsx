@@ -1,10 +1,10 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useStore } from 'zustand';
 
 import { useEntryStage } from '@/hooks/use-entry-stage';
 import { useIsForeground } from '@/hooks/use-is-foreground';
 import { useOffers } from '@/hooks/use-offers';
+import { useRunningAlertMode } from '@/hooks/use-running-alert';
 import { useRuntime } from '@/hooks/use-runtime';
 import type { NotificationTarget } from '@/services/notifier';
 import type { Offer } from '@/stores/responder/offer';
@@ -24,12 +24,12 @@ function canInterrupt(offer: Offer, pathname: string): boolean {
 
 /** Opens the most urgent offer and the targets of tapped notifications. Mounted once. */
 export function OfferRouting(): null {
-  const { alert, services } = useRuntime();
+  const { services } = useRuntime();
   const offers = useOffers();
   const pathname = usePathname();
   const isForeground = useIsForeground();
   const isSignedIn = useEntryStage() === 'signedIn';
-  const hasOwnAlert = useStore(alert.state, (state) => state.alert !== null);
+  const hasOwnAlert = useRunningAlertMode() !== null;
   const presentedKeys = useRef(new Set<string>());
 
   const presentOffer = useEffectEvent((offer: Offer) => {
@@ -48,14 +48,15 @@ export function OfferRouting(): null {
     else if (isSignedIn) openOffer({ incidentId: target.incidentId, phase: 'offered' });
   });
 
-  useEffect(() => services.notifier.onTap((target) => handleTap(target)), [services]);
-
   const urgentOffer = listActiveOffers(offers)[0] ?? offers.find(needsStandDown);
   const canPresent = isSignedIn && isForeground && !hasOwnAlert;
   useEffect(() => {
     if (!canPresent || urgentOffer === undefined || !canInterrupt(urgentOffer, pathname)) return;
     if (!presentedKeys.current.has(getPresentationKey(urgentOffer))) presentOffer(urgentOffer);
   }, [canPresent, pathname, urgentOffer]);
+
+  // Declared last, so that the tap that started the app opens on top of the most urgent offer.
+  useEffect(() => services.notifier.onTap((target) => handleTap(target)), [services]);
 
   return null;
 }

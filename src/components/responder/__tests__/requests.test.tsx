@@ -48,6 +48,7 @@ describe('the request screen', () => {
   it('shows a real request as real in test mode', async () => {
     const { phone, raiseIncident } = await createResponderScenario();
     phone.runtime.mode.switchMode('test');
+    await raiseIncident({ isTest: true });
     await renderApp(phone);
 
     await act(() => raiseIncident());

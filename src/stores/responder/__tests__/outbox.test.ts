@@ -57,6 +57,16 @@ describe('delivery', () => {
     expect((await incident.getReporterView()).responders).toMatchObject([{ distanceM: 1000 }]);
   });
 
+  it('repeats a request that timed out without a further delay', async () => {
+    const { clock, phone, acceptIncident } = await createResponderScenario();
+    phone.device.behaviors.request = 'hang';
+    await acceptIncident();
+
+    await clock.advance(10 * SECOND_MS);
+
+    expect(listAnswers(phone)).toHaveLength(2);
+  });
+
   it('delivers Accept and then Arrived after a restart', async () => {
     const { phone, acceptIncident } = await createResponderScenario();
     phone.device.behaviors.request = 'fail';
