@@ -1,19 +1,16 @@
 import { pushPayloadSchema, type ServerEvent } from '@nearhand/domain/contract/alerts';
-import { SECOND_MS } from '@nearhand/domain/duration';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Api } from '@/api/api';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
+import { computeReconnectDelayMs } from '@/lib/reconnect-delay';
 import { runOnForeground } from '@/services/lifecycle';
 import { runSafely } from '@/services/logger';
 import type { Services } from '@/services/services';
 
 import { createPersistedStore } from './persisted-store';
 import type { SessionStore } from './session';
-
-const RECONNECT_BASE_DELAY_MS = SECOND_MS;
-const RECONNECT_MAX_DELAY_MS = 10 * SECOND_MS;
 
 /** `connecting` lasts until the first attempt ends; later attempts keep the previous status. */
 export type ConnectionStatus = 'connecting' | 'online' | 'offline';
@@ -27,12 +24,6 @@ export interface ConnectionStore {
   onServerEvent(listener: (event: ServerEvent) => unknown): Unsubscribe;
   /** The server's time by the last known offset, for comparing with the server's timestamps. */
   getServerTime(): number;
-}
-
-/** Exponential backoff with jitter, so that phones do not all return at once after a restart. */
-export function computeReconnectDelayMs(failureCount: number): number {
-  const maxDelayMs = Math.min(RECONNECT_BASE_DELAY_MS * 2 ** failureCount, RECONNECT_MAX_DELAY_MS);
-  return maxDelayMs * (0.25 + 0.75 * Math.random());
 }
 
 export function createConnectionStore(

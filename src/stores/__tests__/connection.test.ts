@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@nearhand/domain/duration';
 import { createEnvironment } from '@test/fakes/environment';
 
-import { computeReconnectDelayMs } from '../connection';
+import { computeReconnectDelayMs } from '@/lib/reconnect-delay';
 
 async function createConnectedPhone(options = {}) {
   const environment = createEnvironment();
