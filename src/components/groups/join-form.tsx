@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
 import { useTextForm } from '@/hooks/use-text-form';
 
 import { useGroupActions } from './use-groups';
@@ -29,6 +30,9 @@ export function JoinForm({ joinedGroups }: { joinedGroups: JoinedGroup[] }): Rea
 
   return (
     <Card>
+      <Text variant="heading" headingLevel={2}>
+        {t('groups.join.title')}
+      </Text>
       <FormTextField
         form={form}
         label={t('groups.join.label')}
@@ -41,6 +45,7 @@ export function JoinForm({ joinedGroups }: { joinedGroups: JoinedGroup[] }): Rea
         trailing={
           <Button
             label={t('groups.join.submit')}
+            className="min-w-24 max-w-[50%]"
             isLoading={form.isSubmitting}
             onPress={form.submit}
           />

@@ -15,7 +15,6 @@ import {
 } from '@/components/ui/query-states';
 import { Screen } from '@/components/ui/screen';
 import { StateView } from '@/components/ui/state-view';
-import { Text } from '@/components/ui/text';
 import { VirtualList } from '@/components/ui/virtual-list';
 import { navigateBack } from '@/lib/navigation';
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { LinkRow } from '@/components/ui/row';
+import { useFixOnFocus } from '@/hooks/use-fix-on-focus';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRuntime } from '@/hooks/use-runtime';
 
@@ -15,6 +16,8 @@ export function CountryRow(): ReactElement {
   const { t } = useTranslation();
   const { formatCountry } = useFormatters();
   const { country, source } = useStore(useRuntime().country.state, (state) => state.resolved);
+  useFixOnFocus();
+
   const number = getAmbulanceNumber(country);
   const isKnown = country !== null && source !== null;
   const description = isKnown

@@ -13,6 +13,7 @@ import { StateView } from '@/components/ui/state-view';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { VirtualList } from '@/components/ui/virtual-list';
+import { useFixOnFocus } from '@/hooks/use-fix-on-focus';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useProfile } from '@/hooks/use-profile';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -78,6 +79,7 @@ export function CountryScreen(): ReactElement {
   const save = useMutation({
     mutationFn: (countryOverride: string | null) => saveAndLeave({ countryOverride }),
   });
+  useFixOnFocus();
 
   function getSelectionProps(country: string | null): SelectionProps {
     return {
@@ -94,7 +96,6 @@ export function CountryScreen(): ReactElement {
       <View className="w-full max-w-column gap-3 self-center px-4 pb-2">
         <TextField
           label={t('settings.country.search')}
-          placeholder={t('settings.country.searchPlaceholder')}
           value={query}
           onChangeText={setQuery}
           autoComplete="off"

@@ -16,7 +16,6 @@ function HomeNoteField({ form }: { form: TextForm }): ReactElement {
     <FormTextField
       form={form}
       label={t('settings.homeNote.label')}
-      placeholder={t('settings.homeNote.placeholder')}
       hint={t('settings.homeNote.hint')}
       multiline
       autoFocus

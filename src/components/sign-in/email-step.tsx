@@ -39,7 +39,6 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
       <FormTextField
         form={form}
         label={t('signIn.email.label')}
-        placeholder="name@example.org"
         isLeftToRight
         keyboardType="email-address"
         autoComplete="email"
