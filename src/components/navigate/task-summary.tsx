@@ -17,6 +17,7 @@ import type { AcceptedOffer } from '@/stores/responder/offer';
 const TASK_ICONS = {
   unconfirmed: Navigation,
   patient: HandHeart,
+  atPatient: HandHeart,
   aed: Zap,
   cpr: HeartPulse,
   guide: Ambulance,
@@ -27,7 +28,8 @@ export function TaskSummary({ offer }: { offer: AcceptedOffer }): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useRuntime().services;
   const task = offer.view?.response.task ?? 'unconfirmed';
-  const { title, message } = t(`navigate.tasks.${task}`, { returnObjects: true });
+  const step = task === 'patient' && offer.hasArrived ? 'atPatient' : task;
+  const { title, message } = t(`navigate.tasks.${step}`, { returnObjects: true });
   useAnnouncement(title);
   // Someone who is running does not watch the screen.
   useEffect(() => {
@@ -36,7 +38,7 @@ export function TaskSummary({ offer }: { offer: AcceptedOffer }): ReactElement {
 
   return (
     <View className="flex-row items-start gap-3">
-      <IconCircle icon={TASK_ICONS[task]} tone={offer.isTest ? 'test' : 'emergency'} size={48} />
+      <IconCircle icon={TASK_ICONS[step]} tone={offer.isTest ? 'test' : 'emergency'} size={48} />
       <View aria-live="assertive" className="flex-1">
         <Text variant="title" headingLevel={1}>
           {title}

@@ -43,9 +43,12 @@ export function OfferRouting(): null {
       return;
     }
     const offer = findOffer(offers, target.incidentId);
-    if (offer !== undefined) presentOffer(offer);
-    // The request screen explains that a pruned offer is no longer open.
-    else if (isSignedIn) openOffer({ incidentId: target.incidentId, phase: 'offered' });
+    if (offer !== undefined) {
+      presentOffer(offer);
+    } else if (isSignedIn) {
+      // The request screen explains that a pruned offer is no longer open.
+      router.push(`/request/${target.incidentId}`);
+    }
   });
 
   const urgentOffer = listActiveOffers(offers)[0] ?? offers.find(needsStandDown);

@@ -15,6 +15,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormatters } from '@/hooks/use-formatters';
 import { type Readiness, useReadiness } from '@/hooks/use-readiness';
+import { useRuntime } from '@/hooks/use-runtime';
 import type { ColorToken } from '@/lib/theme/colors';
 
 import { ReadinessDetails } from './readiness-details';
@@ -44,10 +45,16 @@ function useReadinessSummary(
 /** One line on whether a request would reach the responder. It opens the details. */
 export function ReadinessRow({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
+  const { sounds } = useRuntime().services;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const readiness = useReadiness(profile);
   const { label, icon, color } = useReadinessSummary(readiness, profile.alertRadiusKm);
   useAnnouncement(label);
+
+  function closeSheet(): void {
+    sounds.stop('realAlert');
+    setIsSheetOpen(false);
+  }
 
   return (
     <>
@@ -68,11 +75,7 @@ export function ReadinessRow({ profile }: { profile: Profile }): ReactElement {
         </Text>
         <Icon as={ChevronRight} color="muted" size={20} isDirectional />
       </Touchable>
-      <Sheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title={t('responder.sheet.title')}
-      >
+      <Sheet isOpen={isSheetOpen} onClose={closeSheet} title={t('responder.sheet.title')}>
         <ReadinessDetails {...readiness} />
       </Sheet>
     </>

@@ -16,7 +16,7 @@ const STALE_FIX_AGE_MS = HOUR_MS;
 export type ReadinessProblem =
   PermissionProblem | { name: 'noPosition' | 'stalePosition' | 'noCountry' | 'offline' | 'noPush' };
 
-export interface ReadinessInput {
+interface ReadinessInput {
   profile: Pick<Profile, 'gateways' | 'pushEndpoint' | 'responderCountry'>;
   permissions: PermissionsState;
   connectionStatus: ConnectionStatus;

@@ -63,6 +63,7 @@ export function createServerEventHandler(
     if (!alert.isTest && lifecycle.isForeground()) {
       await resolveWithin(freshFix, { clock, timeoutMs: FRESH_FIX_DEADLINE_MS, fallback: null });
     }
+    // The first of the stored, last known and fresh fixes that is in range shows the request.
     await Promise.all([
       offerIfInRange(),
       lastKnownFix.then(offerIfInRange),
