@@ -48,6 +48,8 @@ export function createCountryStore(
   const resolveWithNearby = (nearbyCountries: string[]): CountryResolution =>
     resolveWithOverride(session.getProfile()?.countryOverride ?? null, nearbyCountries);
 
+  // No timer expires the fix: while the app stays open, its country is the best guess there is,
+  // and the number on the button stays the number that a hold dials.
   function computeState(): CountryState {
     const fix = position.getFix(USABLE_FIX_MAX_AGE_MS);
     const nearbyCountries = fix === null ? [] : findCountriesNear(fix);

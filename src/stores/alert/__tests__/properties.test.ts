@@ -32,17 +32,18 @@ it('opens the dialer once per alert, within 2 s', () =>
     }
   }));
 
-it('dials the test number, else the number of the position, else that of the region', () =>
+it('dials the test number, else the number of the position, else the one on the button', () =>
   assertForAllScenarios(({ scenario, holds, calls }) => {
     const haveBordersWorked =
       scenario.behaviors.borders === 'succeed' &&
       scenario.actions.every(({ name }) => name !== 'borders');
     for (const { alert, number, hasUsableFix } of calls) {
-      let expectedNumbers = [REGION.number];
+      const { isTest, displayedNumber } = holds.find(({ id }) => id === alert.id);
+      let expectedNumbers = [displayedNumber];
       if (hasUsableFix) {
         expectedNumbers = [scenario.location.number, ...(haveBordersWorked ? [] : expectedNumbers)];
       }
-      if (holds.find(({ id }) => id === alert.id).isTest) expectedNumbers = [TEST_NUMBER];
+      if (isTest) expectedNumbers = [TEST_NUMBER];
       expect(expectedNumbers).toContain(number);
     }
   }));

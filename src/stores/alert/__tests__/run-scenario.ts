@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@nearhand/domain/duration';
+import { getAmbulanceNumber } from '@nearhand/domain/emergency-numbers';
 
 import { createCaller, TEST_NUMBER } from './create-caller';
 
@@ -62,9 +63,12 @@ export async function runScenario(scenario) {
     async hold({ isTest }) {
       await phone.setForeground(true);
       const previousAlert = getAlert();
+      const displayedNumber = getAmbulanceNumber(
+        phone.runtime.country.state.getState().resolved.country,
+      );
       if (phone.runtime.alert.raiseAlert({ isTest }) !== 'raised') return;
       recordEnd(previousAlert);
-      holds.push({ id: getAlert().id, raisedAt: clock.now(), isTest });
+      holds.push({ id: getAlert().id, raisedAt: clock.now(), isTest, displayedNumber });
     },
     async end({ endAction }) {
       await phone.setForeground(true);
