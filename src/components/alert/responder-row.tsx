@@ -1,4 +1,4 @@
-import type { ResponderSummary } from '@nearhand/domain/contract/incident-views';
+import type { ReporterView, ResponderSummary } from '@nearhand/domain/contract/incident-views';
 import type { ResponseStatus } from '@nearhand/domain/contract/statuses';
 import type { LucideIcon } from 'lucide-react-native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -28,11 +28,11 @@ const STATUS_STYLES: Record<ResponseStatus, { icon: LucideIcon; tone: Tone }> = 
 
 interface ResponderRowProps {
   responder: ResponderSummary;
-  /** Adds the times to answer and to arrive, for the drill report. */
-  isTest: boolean;
+  /** A test adds the times to answer and to arrive, for the drill report. */
+  incident: Pick<ReporterView, 'isTest' | 'status'>;
 }
 
-export function ResponderRow({ responder, isTest }: ResponderRowProps): ReactElement {
+export function ResponderRow({ responder, incident }: ResponderRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const { firstName, distanceM, task, answeredAfterMs, arrivedAfterMs } = responder;
@@ -40,16 +40,17 @@ export function ResponderRow({ responder, isTest }: ResponderRowProps): ReactEle
   const isUnanswered = responder.status === 'withdrawn' && answeredAfterMs === null;
   const status = isUnanswered ? 'timedOut' : responder.status;
   const { icon, tone } = STATUS_STYLES[status];
+  const hasStoodDown = status === 'accepted' && incident.status !== 'active';
 
   const details: string[] = [];
   if (task !== null) details.push(t(`drill.tasks.${task}`));
   if (distanceM !== null && status === 'accepted') {
     details.push(t('drill.distance', { distance: formatDistance(distanceM) }));
   }
-  if (isTest && answeredAfterMs !== null) {
+  if (incident.isTest && answeredAfterMs !== null) {
     details.push(t('drill.answeredAfter', { time: formatElapsedTime(answeredAfterMs) }));
   }
-  if (isTest && arrivedAfterMs !== null) {
+  if (incident.isTest && arrivedAfterMs !== null) {
     details.push(t('drill.arrivedAfter', { time: formatElapsedTime(arrivedAfterMs) }));
   }
 
@@ -60,7 +61,7 @@ export function ResponderRow({ responder, isTest }: ResponderRowProps): ReactEle
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
           <Text variant="label">{firstName ?? t('common.unnamed')}</Text>
           <Text variant="caption" weight="semibold" color={TONES[tone].content}>
-            {t(`drill.statuses.${status}`)}
+            {t(`drill.statuses.${hasStoodDown ? 'stoodDown' : status}`)}
           </Text>
         </View>
         {details.map((detail) => (

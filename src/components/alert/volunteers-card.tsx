@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { isTestAlarm, type RunningAlert } from '@/stores/alert/running-alert';
+import type { RunningAlert } from '@/stores/alert/running-alert';
 import { getVolunteerStatus } from '@/stores/alert/volunteer-status';
 
 import { CardHeading } from './card-heading';
@@ -26,7 +26,8 @@ export function VolunteersCard({ alert }: { alert: RunningAlert }): ReactElement
   const { title, message, color } = describeVolunteers(t, alert);
   useAnnouncement(title);
 
-  const responders = alert.incident?.responders ?? [];
+  const { incident } = alert;
+  const responders = incident?.responders ?? [];
   const visibleResponders = [
     ...responders.filter(({ task }) => task !== null),
     ...responders.filter(({ task }) => task === null),
@@ -42,10 +43,10 @@ export function VolunteersCard({ alert }: { alert: RunningAlert }): ReactElement
       <Text aria-live="polite" variant={status === 'accepted' ? 'figure' : 'heading'} color={color}>
         {title}
       </Text>
-      {responders.length > 0 ? (
+      {incident && responders.length > 0 ? (
         <View className="gap-3 py-2">
           {visibleResponders.map((responder, index) => (
-            <ResponderRow key={index} responder={responder} isTest={isTestAlarm(alert)} />
+            <ResponderRow key={index} responder={responder} incident={incident} />
           ))}
           {visibleResponders.length < responders.length ? (
             <Button

@@ -48,7 +48,7 @@ export function DrillScreen(): ReactElement {
         onRefresh={query.refetch}
         renderItem={({ item }) => (
           <Card className="mb-2 p-3">
-            <ResponderRow responder={item} isTest={incident.isTest} />
+            <ResponderRow responder={item} incident={incident} />
           </Card>
         )}
         ListHeaderComponent={
