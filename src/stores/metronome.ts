@@ -35,13 +35,13 @@ export interface MetronomeStore {
   setMuted(isMuted: boolean): void;
 }
 
-export function createMetronomeStore({
-  clock,
-  haptics,
-  sounds,
-}: Pick<Services, 'clock' | 'haptics' | 'sounds'>, initialMode: MetronomeMode): MetronomeStore {
+export function createMetronomeStore(
+  { clock, haptics, sounds }: Pick<Services, 'clock' | 'haptics' | 'sounds'>,
+  initialMode: MetronomeMode,
+): MetronomeStore {
   const state = createStore<MetronomeState>(() => ({
-    mode: initialMode, isMuted: false,
+    mode: initialMode,
+    isMuted: false,
     phase: 'stopped',
     compressionCount: 0,
   }));

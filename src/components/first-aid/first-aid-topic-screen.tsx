@@ -26,8 +26,8 @@ export function FirstAidTopicScreen(): ReactElement {
       banner={<DispatcherReminder />}
       title={t(`firstAid.topics.${topic.id}.title`)}
       onBack={navigateBack}
-      slides={topic.steps.map(({ name, scene, linksToCpr }) => ({
-        scene,
+      slides={topic.steps.map(({ name, linksToCpr, ...slide }) => ({
+        ...slide,
         title: t(`firstAid.steps.${name}.title`),
         text: t(`firstAid.steps.${name}.text`),
         details: linksToCpr ? <CprLinks /> : null,

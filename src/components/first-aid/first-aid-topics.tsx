@@ -36,12 +36,12 @@ import {
   RollScene,
   TiltHeadScene,
 } from '@/components/illustrations/first-aid/recovery-scenes';
+import type { Slide } from '@/components/slides/slide-content';
 import type { MetronomeMode } from '@/stores/metronome';
 import type translations from '@/translations/en/first-aid.json';
 
-interface FirstAidStep {
+interface FirstAidStep extends Pick<Slide, 'scene' | 'isSceneOptional'> {
   name: keyof typeof translations.steps;
-  scene: ReactElement;
   linksToCpr?: boolean;
 }
 
@@ -126,7 +126,12 @@ export const OTHER_TOPICS: FirstAidTopic[] = [
       { name: 'backBlows', scene: <BackBlowsScene /> },
       { name: 'abdominalThrusts', scene: <AbdominalThrustsScene /> },
       { name: 'noFingerSweep', scene: <NoFingerSweepScene /> },
-      { name: 'chokingCpr', scene: <CompressionsScene ageGroup="adult" />, linksToCpr: true },
+      {
+        name: 'chokingCpr',
+        scene: <CompressionsScene ageGroup="adult" />,
+        linksToCpr: true,
+        isSceneOptional: true,
+      },
     ],
   },
   {
@@ -136,7 +141,12 @@ export const OTHER_TOPICS: FirstAidTopic[] = [
       { name: 'infantBackBlows', scene: <InfantBackBlowsScene /> },
       { name: 'infantThrusts', scene: <InfantCompressionsScene /> },
       { name: 'noFingerSweep', scene: <NoFingerSweepScene /> },
-      { name: 'chokingCpr', scene: <BreathsScene ageGroup="infant" />, linksToCpr: true },
+      {
+        name: 'chokingCpr',
+        scene: <BreathsScene ageGroup="infant" />,
+        linksToCpr: true,
+        isSceneOptional: true,
+      },
     ],
   },
   {

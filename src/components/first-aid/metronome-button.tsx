@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-
 import type { MetronomeMode } from '@/stores/metronome';
 
 interface MetronomeButtonProps {

@@ -37,7 +37,7 @@ export function OnboardingScreen(): ReactElement {
     <SlideScreen
       banner={
         <View className="min-h-14 w-full max-w-column flex-row flex-wrap items-center justify-between self-center px-4">
-          <View accessible role="heading" aria-level={1}>
+          <View accessible role="heading" aria-level={1} className="py-2">
             <Wordmark />
           </View>
           <LanguageButton />

@@ -34,7 +34,7 @@ interface ReasonRowProps {
 function ReasonRow({ name, icon, status, children }: ReasonRowProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="gap-1 p-3">
+    <View className="gap-1.5 p-3">
       <View aria-live="polite" className="flex-row flex-wrap items-center gap-2">
         <Icon as={icon} color="muted" size={20} />
         <Text variant="label" className="grow">

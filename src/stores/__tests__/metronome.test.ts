@@ -10,12 +10,17 @@ async function createMetronome({ timerDelayMs = 0 } = {}) {
   const { services } = phone.runtime;
   const beatTimes: number[] = [];
   const startTime = clock.now();
-  const metronome = createMetronomeStore({
-    haptics: services.haptics,
-    sounds: { ...services.sounds, play: () => beatTimes.push(clock.now() - startTime) },
-    clock: {
-      now: services.clock.now,
-      setTimer: (delayMs, callback) => services.clock.setTimer(delayMs + timerDelayMs, callback) } }, 'continuous');
+  const metronome = createMetronomeStore(
+    {
+      haptics: services.haptics,
+      sounds: { ...services.sounds, play: () => beatTimes.push(clock.now() - startTime) },
+      clock: {
+        now: services.clock.now,
+        setTimer: (delayMs, callback) => services.clock.setTimer(delayMs + timerDelayMs, callback),
+      },
+    },
+    'continuous',
+  );
   const advanceBeats = (beatCount: number) =>
     clock.advance(Math.ceil(beatCount * BEAT_INTERVAL_MS) + 1);
   return { advanceBeats, beatTimes, clock, metronome, phone };

@@ -1,7 +1,7 @@
 import { createEnvironment } from '@test/fakes/environment';
 import { pressButton, pressControl } from '@test/screens/actions';
 import { renderApp } from '@test/screens/render-app';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 async function renderOfflineAndSignedOut(path: string) {
@@ -103,7 +103,7 @@ describe('first aid', () => {
     await renderOfflineAndSignedOut(`/first-aid/${topic}`);
 
     for (const [index, expectedText] of expectedTexts.entries()) {
-      if (index > 0) await pressButton('Next');
+      if (index > 0) fireEvent.press(screen.getByText('Next'));
       expect(screen.getByText(expectedText)).toBeVisible();
     }
     expect(screen.getByRole('button', { name: 'Done' })).toBeVisible();

@@ -89,6 +89,8 @@ export function InfantTorso(): ReactElement {
       />
       <Stroke d="M-19-12h.1M19-12h.1M0 36h.1" color="skinMedium" width={3} />
       <Head character={INFANT_PATIENT} view="front" expression="eyesClosed" y={-66} scale={2.3} />
+      <Stroke d="M-17-48h.1M17-48h.1" color={skin} width={21} />
+      <Stroke d="M-18-51h2M16-51h2" color="skinMedium" opacity={0.4} width={9} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 export type Point = readonly [x: number, y: number];
-export type Circle = readonly [x: number, y: number, radius: number];
+type Circle = readonly [x: number, y: number, radius: number];
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 

@@ -2,7 +2,7 @@ import type { Pose } from './person';
 
 // The ground is at y = 0 in each pose.
 
-export const STANDING: Pose = {
+const STANDING: Pose = {
   view: 'front',
   hip: [0, -92],
   shoulder: [0, -142],
