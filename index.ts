@@ -17,7 +17,7 @@ const settings = parseSettings({
   EXPO_PUBLIC_MAPBOX_TOKEN: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
 });
 
-// At module level, so that a headless start, which renders nothing, defines and serves the push task.
+// At module level, because a headless start renders nothing and still needs the push task.
 const runtime = createRuntime({
   ...createDeviceServices(settings),
   dialer,

@@ -17,6 +17,7 @@ import {
 } from './map-scene';
 
 const ROUTE_SOURCE_ID = 'route';
+const EMPTY_ROUTE = { type: 'FeatureCollection' as const, features: [] };
 
 export async function configureMapbox(token: string): Promise<void> {
   mapboxgl.accessToken = token;
@@ -30,14 +31,14 @@ function fitMarkers(map: mapboxgl.Map, markers: MapMarker[]): void {
 
 function addRouteLayers(map: mapboxgl.Map): void {
   const layer = { type: 'line', source: ROUTE_SOURCE_ID, layout: { 'line-cap': 'round' } } as const;
-  map.addSource(ROUTE_SOURCE_ID, { type: 'geojson' });
+  map.addSource(ROUTE_SOURCE_ID, { type: 'geojson', data: EMPTY_ROUTE });
   map.addLayer({ ...layer, id: 'route-casing', paint: { 'line-width': ROUTE_CASING_WIDTH } });
   map.addLayer({ ...layer, id: 'route-line', paint: { 'line-width': ROUTE_WIDTH } });
 }
 
 function drawRoute(map: mapboxgl.Map, route: TileMapProps['route']): void {
   const source = map.getSource<mapboxgl.GeoJSONSource>(ROUTE_SOURCE_ID);
-  source?.setData(route ? buildRouteLine(route) : { type: 'FeatureCollection', features: [] });
+  source?.setData(route ? buildRouteLine(route) : EMPTY_ROUTE);
   map.setPaintProperty('route-casing', 'line-color', route?.casingColor);
   map.setPaintProperty('route-line', 'line-color', route?.color);
 }
