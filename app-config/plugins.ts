@@ -13,8 +13,6 @@ export function listPlugins(assetsDirectory: string): ExpoConfig['plugins'] {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
-    // An app built with the iOS 27 SDK must use the scene life cycle.
-    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportsRTL: true, supportedLocales: LANGUAGES }],
     [
       'expo-location',
