@@ -56,8 +56,8 @@ export function AboutScreen(): ReactElement {
           />
         ))}
       </RowGroup>
-      <RowGroup title={t('about.disclaimer.title')}>
-        <Text className="p-4">{t('about.disclaimer.text')}</Text>
+      <RowGroup title={t('about.disclaimer')}>
+        <Text className="p-4">{t('onboarding.disclaimer.text')}</Text>
       </RowGroup>
       <Credits />
     </Screen>

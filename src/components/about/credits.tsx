@@ -42,7 +42,13 @@ export function Credits(): ReactElement {
         />
       ) : null}
       {/* DB-IP's licence requires this link. */}
-      <Link href="https://db-ip.com" target="_blank" rel="noreferrer" asChild>
+      <Link
+        href="https://db-ip.com"
+        target="_blank"
+        rel="noreferrer"
+        className="active:opacity-70"
+        asChild
+      >
         <Pressable>
           <Row
             label={t('about.credits.ipCountry')}

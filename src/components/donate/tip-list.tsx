@@ -6,9 +6,9 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionRow } from '@/components/ui/action-row';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { useRuntime } from '@/hooks/use-runtime';
 
@@ -27,21 +27,16 @@ export function TipList({ tips }: { tips: SizedTip[] }): ReactElement {
         {tips.map(({ productId, displayPrice, size }) => {
           const isBuying = purchase.isPending && purchase.variables === productId;
           return (
-            <Row
-              key={productId}
-              icon={TIP_ICONS[size]}
-              label={t(`donate.sizes.${size}`)}
-              trailing={
-                <Button
-                  label={displayPrice}
-                  accessibilityLabel={t('donate.give', { price: displayPrice })}
-                  className="my-3 min-w-24 max-w-[50%]"
-                  isLoading={isBuying}
-                  isDisabled={purchase.isPending && !isBuying}
-                  onPress={() => purchase.mutate(productId)}
-                />
-              }
-            />
+            <ActionRow key={productId} icon={TIP_ICONS[size]} label={t(`donate.sizes.${size}`)}>
+              <Button
+                label={displayPrice}
+                accessibilityLabel={t('donate.give', { price: displayPrice })}
+                className="min-w-20"
+                isLoading={isBuying}
+                isDisabled={purchase.isPending && !isBuying}
+                onPress={() => purchase.mutate(productId)}
+              />
+            </ActionRow>
           );
         })}
       </RowGroup>

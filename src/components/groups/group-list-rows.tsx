@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ActionRow } from '@/components/ui/action-row';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { IconCircle } from '@/components/ui/icon-circle';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 
@@ -47,18 +47,19 @@ export function MembershipRow({ membership, onEnd }: MembershipRowProps): ReactE
   const name = firstName ?? t('common.unnamed');
   const isJoinedGroup = section === 'joined';
   return (
-    <Card className="mb-2 flex-row items-center gap-0 p-1 ps-3">
-      <IconCircle icon={isJoinedGroup ? Users : User} size={36} />
-      <Text variant="label" className="flex-1 py-2 ps-3">
-        {isJoinedGroup ? t('groups.joined.name', { name }) : name}
-      </Text>
-      <Button
-        label={t(`groups.${section}.end.action`)}
-        accessibilityLabel={t(`groups.${section}.end.actionLabel`, { name })}
-        variant="ghost"
-        className="max-w-[50%]"
-        onPress={() => onEnd(membership)}
-      />
+    <Card className="mb-2 p-0">
+      <ActionRow
+        icon={isJoinedGroup ? Users : User}
+        label={isJoinedGroup ? t('groups.joined.name', { name }) : name}
+      >
+        <Button
+          label={t(`groups.${section}.end.action`)}
+          accessibilityLabel={t(`groups.${section}.end.actionLabel`, { name })}
+          variant="ghost"
+          className="-me-2"
+          onPress={() => onEnd(membership)}
+        />
+      </ActionRow>
     </Card>
   );
 }

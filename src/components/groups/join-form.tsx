@@ -5,10 +5,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Notice } from '@/components/ui/notice';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
 import { useTextForm } from '@/hooks/use-text-form';
 
@@ -43,11 +43,11 @@ export function JoinForm({ joinedGroups }: { joinedGroups: JoinedGroup[] }): Rea
         autoCorrect={false}
         enterKeyHint="go"
         trailing={
-          <Button
+          <SubmitButton
+            form={form}
             label={t('groups.join.submit')}
-            className="min-w-24 max-w-[50%]"
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
+            size="medium"
+            className="min-w-20"
           />
         }
       />

@@ -55,10 +55,12 @@ export function HistoryCard({ entry, now, onDelete }: HistoryCardProps): ReactEl
         style={{ backgroundColor: colors[isTest ? 'test' : STRIPE_COLORS[status]] }}
       />
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-2 px-4 pt-3">
-          {isTest ? <TestBadge /> : null}
-          <StatusBadge status={status} isTest={isTest} />
-          <Text variant="caption" color="muted" align="end" className="grow">
+        <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 pt-3">
+          <View className="shrink flex-row flex-wrap gap-2">
+            {isTest ? <TestBadge /> : null}
+            <StatusBadge status={status} isTest={isTest} />
+          </View>
+          <Text variant="caption" color="muted">
             {formatAge(now - createdAt)}
           </Text>
         </View>

@@ -1,4 +1,4 @@
-import { EMERGENCY_NUMBERS, FALLBACK_EMERGENCY_NUMBER } from '@nearhand/domain/emergency-numbers';
+import { EMERGENCY_NUMBERS } from '@nearhand/domain/emergency-numbers';
 import { useMutation } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -6,74 +6,41 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { StateView } from '@/components/ui/state-view';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { VirtualList } from '@/components/ui/virtual-list';
 import { useFixOnFocus } from '@/hooks/use-fix-on-focus';
-import { useFormatters } from '@/hooks/use-formatters';
 import { useProfile } from '@/hooks/use-profile';
 import { useRuntime } from '@/hooks/use-runtime';
 import { describeError } from '@/lib/i18n/describe-error';
 import { navigateBack } from '@/lib/navigation';
 
-import { CountryOptionRow } from './country-option-row';
+import { AutomaticOptionRow, CountryOptionRow, type SelectionProps } from './country-option-rows';
 import { type CountryOption, searchCountries } from './country-search';
 import { useSaveAndLeave } from './use-save-and-leave';
 
-/** Every country, in the alphabetical order of the language on screen. */
-function useCountryOptions(): CountryOption[] {
+/** `selectedCountry`, then the others in the alphabetical order of the language on screen. */
+function useCountryOptions(selectedCountry: string | null): CountryOption[] {
   const { language, formatters } = useStore(useRuntime().language.state);
   return useMemo(() => {
     const collator = new Intl.Collator(language);
-    return EMERGENCY_NUMBERS.map(({ country }) => ({
+    const options = EMERGENCY_NUMBERS.map(({ country }) => ({
       country,
       name: formatters.formatCountry(country),
     })).sort((first, second) => collator.compare(first.name, second.name));
-  }, [language, formatters]);
-}
-
-interface SelectionProps {
-  isSelected: boolean;
-  isSaving: boolean;
-  onSelect: () => void;
-}
-
-function AutomaticOption(selection: SelectionProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatCountry } = useFormatters();
-  const { country, source } = useStore(useRuntime().country.state, (state) => state.detected);
-  const isDetected = country !== null && source !== null;
-  const description = isDetected
-    ? `${formatCountry(country)}\n${t(`settings.country.sources.${source}`)}`
-    : t('settings.country.notDetected');
-  return (
-    <View className="gap-3 pb-2">
-      <Card className="p-0">
-        <CountryOptionRow
-          label={t('settings.country.automatic')}
-          description={description}
-          country={country}
-          {...selection}
-        />
-      </Card>
-      {!isDetected && selection.isSelected ? (
-        <Notice message={t('settings.country.unknown', { number: FALLBACK_EMERGENCY_NUMBER })} />
-      ) : null}
-      <Text variant="caption" color="muted">
-        {t('settings.country.explanation')}
-      </Text>
-    </View>
-  );
+    return [
+      ...options.filter(({ country }) => country === selectedCountry),
+      ...options.filter(({ country }) => country !== selectedCountry),
+    ];
+  }, [language, formatters, selectedCountry]);
 }
 
 export function CountryScreen(): ReactElement {
   const { t } = useTranslation();
   const override = useProfile()?.countryOverride ?? null;
-  const options = useCountryOptions();
+  const options = useCountryOptions(override);
   const [query, setQuery] = useState('');
   const saveAndLeave = useSaveAndLeave();
   const save = useMutation({
@@ -115,7 +82,9 @@ export function CountryScreen(): ReactElement {
         renderItem={({ item: { country, name } }) => (
           <CountryOptionRow label={name} country={country} {...getSelectionProps(country)} />
         )}
-        ListHeaderComponent={query === '' ? <AutomaticOption {...getSelectionProps(null)} /> : null}
+        ListHeaderComponent={
+          query === '' ? <AutomaticOptionRow {...getSelectionProps(null)} /> : null
+        }
         ListEmptyComponent={
           <StateView
             icon={SearchX}

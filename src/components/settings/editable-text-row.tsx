@@ -2,9 +2,9 @@ import { type ComponentType, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { Button } from '@/components/ui/button';
 import { LinkRow, type RowProps } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { type TextForm, useTextForm } from '@/hooks/use-text-form';
 
 import { RowNotice } from './row-notice';
@@ -44,14 +44,7 @@ export function EditableTextRow({
         title={row.label}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        footer={
-          <Button
-            label={t('common.save')}
-            size="large"
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        }
+        footer={<SubmitButton form={form} label={t('common.save')} />}
       >
         <Field form={form} />
       </Sheet>

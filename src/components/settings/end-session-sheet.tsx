@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { ConfirmRequestSheet } from '@/components/ui/confirm-request-sheet';
+import { useOffers } from '@/hooks/use-offers';
+import { useRunningAlertMode } from '@/hooks/use-running-alert';
 import { useRuntime } from '@/hooks/use-runtime';
 import { runSafely } from '@/services/logger';
-import { isTestAlarm } from '@/stores/alert/running-alert';
 import { findAcceptance } from '@/stores/responder/offer-selectors';
 
 export type SessionEnd = 'signOut' | 'deleteAccount';
@@ -18,16 +18,12 @@ interface EndSessionSheetProps {
 /** Confirms Sign out or Delete account, and first stands down whoever relies on this user. */
 export function EndSessionSheet({ action, onClose }: EndSessionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { alert, api, responder, services, session } = useRuntime();
-  const runningAlert = useStore(alert.state, (state) => state.alert);
-  const acceptance = useStore(responder.state, ({ offers }) => findAcceptance(offers));
+  const { alert, api, services, session } = useRuntime();
+  const alertMode = useRunningAlertMode();
+  const acceptance = findAcceptance(useOffers());
 
   const paragraphs: string[] = [];
-  if (runningAlert !== null) {
-    paragraphs.push(
-      t(isTestAlarm(runningAlert) ? 'settings.runningTestAlarm' : 'settings.runningAlert'),
-    );
-  }
+  if (alertMode !== null) paragraphs.push(t(`settings.runningAlert.${alertMode}`));
   if (acceptance !== undefined) paragraphs.push(t('settings.activeAcceptance'));
   paragraphs.push(t(`settings.${action}.message`));
 

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { ConfirmRequestSheet } from '@/components/ui/confirm-request-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Screen } from '@/components/ui/screen';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
 import { useProfile } from '@/hooks/use-profile';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -32,14 +33,7 @@ export function TestNumberScreen(): ReactElement {
     <Screen
       title={t('settings.testNumber.title')}
       onBack={navigateBack}
-      footer={
-        <Button
-          label={t('common.save')}
-          size="large"
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      footer={<SubmitButton form={form} label={t('common.save')} />}
     >
       <Text color="muted">{t('settings.testNumber.explanation')}</Text>
       <FormTextField

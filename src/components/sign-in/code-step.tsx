@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useTextForm } from '@/hooks/use-text-form';
@@ -51,12 +52,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
         <Notice tone="success" icon={MailCheck} message={t('signIn.code.resent')} />
       ) : null}
       {resend.isError ? <Notice message={describeError(t, resend.error)} /> : null}
-      <Button
-        label={t('signIn.code.submit')}
-        size="large"
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} label={t('signIn.code.submit')} />
       <View className="flex-row flex-wrap justify-center">
         <Button
           label={t('signIn.code.resend')}

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Notice } from '@/components/ui/notice';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useTextForm } from '@/hooks/use-text-form';
 
@@ -46,12 +46,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
         autoCorrect={false}
         enterKeyHint="send"
       />
-      <Button
-        label={t('signIn.email.submit')}
-        size="large"
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} label={t('signIn.email.submit')} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FirstNameField } from '@/components/settings/first-name-field';
-import { Button } from '@/components/ui/button';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useTextForm } from '@/hooks/use-text-form';
 
@@ -21,12 +21,7 @@ export function NameStep(): ReactElement {
     <>
       <StepHeading title={t('signIn.name.title')} message={t('signIn.name.message')} />
       <FirstNameField form={form} />
-      <Button
-        label={t('signIn.name.submit')}
-        size="large"
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} label={t('signIn.name.submit')} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { FieldError } from './field-error';
 import { MAX_FONT_SCALE, Text, useFont } from './text';
 
 const inputStyle = tva({
-  base: 'min-h-14 min-w-0 flex-1 rounded-xl border border-control bg-card px-4 py-3 text-[1.125rem] text-content focus:border-primary web:outline-primary web:focus:outline web:focus:outline-1',
+  base: 'min-h-14 min-w-[54%] flex-1 rounded-xl border border-control bg-card px-4 py-3 text-[1.125rem] text-content focus:border-primary web:outline-primary web:focus:outline web:focus:outline-1',
   variants: {
     isInvalid: { true: 'border-warningContent' },
     isMultiline: { true: 'min-h-28' },
@@ -43,7 +43,7 @@ export function TextField({
   return (
     <View className="gap-2">
       <Text variant="label">{label}</Text>
-      <View className="flex-row gap-2">
+      <View className={`flex-row gap-2 ${trailing ? 'flex-wrap' : ''}`}>
         <TextInput
           aria-label={label}
           aria-invalid={isInvalid}

@@ -1,19 +1,13 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { type ScrollViewProps, View } from 'react-native';
 
 import { KeyboardAwareScrollView } from './keyboard';
 import { FOCUSED_FIELD_MARGIN } from './screen';
-
-const CONTENT_STYLE = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 };
+import { LIST_PADDING, type VirtualListProps } from './virtual-list-props';
 
 function renderScrollView(props: ScrollViewProps): ReactElement {
-  return <KeyboardAwareScrollView tabIndex={0} bottomOffset={FOCUSED_FIELD_MARGIN} {...props} />;
-}
-
-interface VirtualListProps<Item> extends FlashListProps<Item> {
-  /** Enables pull-to-refresh, whose spinner shows until the promise resolves. */
-  onRefresh?: () => Promise<unknown>;
+  return <KeyboardAwareScrollView bottomOffset={FOCUSED_FIELD_MARGIN} {...props} />;
 }
 
 /** A long list in the padded, centred column of a screen whose layout is `fill`. */
@@ -29,7 +23,7 @@ export function VirtualList<Item>({ onRefresh, ...props }: VirtualListProps<Item
   return (
     <View className="w-full max-w-column flex-1 self-center">
       <FlashList
-        contentContainerStyle={CONTENT_STYLE}
+        contentContainerStyle={LIST_PADDING}
         keyboardShouldPersistTaps="handled"
         // The default would insert a new first item above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}

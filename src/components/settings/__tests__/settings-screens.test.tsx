@@ -5,6 +5,7 @@ import { BERLIN } from '@test/fixtures/positions';
 import { enterText, getInput, pressButton, pressControl } from '@test/screens/actions';
 import { renderApp } from '@test/screens/render-app';
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 async function openSettings(options = {}) {
   const environment = createEnvironment();
@@ -77,6 +78,15 @@ describe('the test number', () => {
     await pressButton('Discard');
 
     expect(screen.getByText('Not set')).toBeOnTheScreen();
+  });
+
+  it('does not let unsaved input block a return to Home', async () => {
+    await openSettings();
+    await enterTestNumber('+49 30');
+
+    await act(async () => router.dismissTo('/'));
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
 });
 
