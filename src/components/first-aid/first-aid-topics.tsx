@@ -38,16 +38,16 @@ import {
 } from '@/components/illustrations/first-aid/recovery-scenes';
 import type { Slide } from '@/components/slides/slide-content';
 import type { MetronomeMode } from '@/stores/metronome';
-import type translations from '@/translations/en/first-aid.json';
+import type translations from '@/translations/en.json';
 
 interface FirstAidStep extends Pick<Slide, 'scene' | 'isSceneOptional'> {
-  name: keyof typeof translations.steps;
+  name: keyof typeof translations.firstAid.steps;
   linksToCpr?: boolean;
 }
 
 export interface FirstAidTopic {
   /** Also the route parameter. */
-  id: keyof typeof translations.topics;
+  id: keyof typeof translations.firstAid.topics;
   thumbnail: ReactElement;
   /** Offers the metronome on every step, in this mode. */
   metronomeMode?: MetronomeMode;

@@ -1,10 +1,9 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
+import './plural-rules';
 
 import { DEFAULT_LANGUAGE, type Language } from '@nearhand/domain/languages';
 import { createInstance, type i18n as I18n } from 'i18next';
 
-import english from '@/translations/en';
+import english from '@/translations/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -13,8 +12,17 @@ declare module 'i18next' {
 }
 
 // A phone's bundle holds every language; a browser downloads only the selected one.
-const TRANSLATION_LOADERS: Partial<Record<Language, () => Promise<{ default: object }>>> = {
-  de: () => import('@/translations/de'),
+const TRANSLATION_LOADERS: Record<Language, () => Promise<{ default: object }>> = {
+  en: async () => ({ default: english }),
+  de: () => import('@/translations/de.json'),
+  es: () => import('@/translations/es.json'),
+  fr: () => import('@/translations/fr.json'),
+  it: () => import('@/translations/it.json'),
+  pl: () => import('@/translations/pl.json'),
+  sv: () => import('@/translations/sv.json'),
+  uk: () => import('@/translations/uk.json'),
+  el: () => import('@/translations/el.json'),
+  ar: () => import('@/translations/ar.json'),
 };
 
 export function createI18n(): I18n {
@@ -32,6 +40,6 @@ export function createI18n(): I18n {
 
 export async function loadTranslation(i18n: I18n, language: Language): Promise<void> {
   if (i18n.hasResourceBundle(language, 'translation')) return;
-  const translation = await TRANSLATION_LOADERS[language]?.();
-  i18n.addResourceBundle(language, 'translation', translation?.default ?? {});
+  const translation = await TRANSLATION_LOADERS[language]();
+  i18n.addResourceBundle(language, 'translation', translation.default);
 }

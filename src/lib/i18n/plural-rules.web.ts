@@ -1,0 +1,2 @@
+// Browsers have Intl.PluralRules, so they need no polyfill.
+export {};
