@@ -15,10 +15,12 @@ const NATIVE_TRANSLATIONS_DIRECTORY = 'src/translations/native';
 function listLocales(rootDirectory: string): ExpoConfig['locales'] {
   const fileNames = readdirSync(path.join(__dirname, '..', NATIVE_TRANSLATIONS_DIRECTORY));
   return Object.fromEntries(
-    fileNames.map((fileName) => [
-      path.basename(fileName, '.json'),
-      `${rootDirectory}/${NATIVE_TRANSLATIONS_DIRECTORY}/${fileName}`,
-    ]),
+    fileNames
+      .filter((fileName) => fileName.endsWith('.json'))
+      .map((fileName) => [
+        path.basename(fileName, '.json'),
+        `${rootDirectory}/${NATIVE_TRANSLATIONS_DIRECTORY}/${fileName}`,
+      ]),
   );
 }
 

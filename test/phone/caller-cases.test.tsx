@@ -1,4 +1,5 @@
 import { HOUR_MS, SECOND_MS } from '@nearhand/domain/duration';
+import { pressButton } from '@test/screens/actions';
 import { renderApp } from '@test/screens/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
@@ -9,7 +10,7 @@ import {
   type NativePhoneOptions,
 } from './harness/native-phone';
 import { system } from './harness/system';
-import { pressButton, startTouch } from './harness/touch';
+import { startTouch } from './harness/touch';
 
 const MUNICH = { lat: 48.137, lon: 11.575 };
 
@@ -49,7 +50,7 @@ describe('dialer', () => {
 
       await holdButton(phone);
       await advanceTime(phone, 5 * SECOND_MS);
-      await pressButton(phone, 'Call again');
+      await pressButton('Call again');
 
       expect(phone.server.getIncidents()).toMatchObject([{ status: 'active' }]);
       expect(screen.getByText(/^\W?112\W?$/)).toBeOnTheScreen();
@@ -224,7 +225,7 @@ it.each(['123456', '123 456'])(
     phone.runtime.preferences.updatePreferences({ hasFinishedOnboarding: true });
     await renderApp(phone);
     fireEvent.changeText(screen.getByLabelText('E-mail address'), 'alex@example.org');
-    await pressButton(phone, 'Send code');
+    await pressButton('Send code');
     const [firstCell] = await screen.findAllByLabelText('Code digit');
     // Keeps the screen on the code, which submits itself.
     phone.device.behaviors.request = 'hang';

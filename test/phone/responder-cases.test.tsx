@@ -3,13 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@nearhand/domain/duration';
 import { formatCoordinates, formatDegrees } from '@nearhand/domain/geo';
 import { BERLIN, offsetFromBerlin } from '@test/fixtures/positions';
+import { pressButton } from '@test/screens/actions';
 import { renderApp } from '@test/screens/render-app';
 import { act, screen } from '@testing-library/react-native';
 
 import { deliverPush, tapNotification } from './harness/fake-notifications';
 import { createSignedInNativePhone, type NativePhoneOptions } from './harness/native-phone';
 import { system } from './harness/system';
-import { pressButton } from './harness/touch';
 
 const SCENE = offsetFromBerlin(1000);
 const DRAWN_MAP_LABEL = /^Map: the scene is .* to the south-west/;
@@ -152,14 +152,14 @@ describe('map', () => {
     const phone = await createResponder(options);
     const { incidentId } = await raiseAlert(phone);
     await renderApp(phone, `/request/${incidentId}`);
-    await pressButton(phone, 'Accept');
+    await pressButton('Accept');
     return phone;
   }
 
   it('shows the drawn route, coordinates and maps button, with no Mapbox call, without a token', async () => {
     const phone = await acceptRequest({ mapboxToken: null });
 
-    await pressButton(phone, 'Maps app');
+    await pressButton('Maps app');
 
     expect(screen.getByLabelText(DRAWN_MAP_LABEL)).toBeOnTheScreen();
     expect(screen.getByText(formatCoordinates(SCENE), { exact: false })).toBeOnTheScreen();

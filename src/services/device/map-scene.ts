@@ -15,7 +15,7 @@ type LonLat = [lon: number, lat: number];
 
 export const toLonLat = ({ lat, lon }: Coordinates): LonLat => [lon, lat];
 
-/** Shifts `lon` by whole turns towards `referenceLon`, to cross the 180th meridian the short way. */
+/** Shifts `lon` to within 180° of `referenceLon`, to cross the 180th meridian the short way. */
 function unwrapLongitude(lon: number, referenceLon: number): number {
   return lon + 360 * Math.round((referenceLon - lon) / 360);
 }

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import { system } from './system';
 
-/** Settles on `system.closeComposer`. A second call rejects on iOS and strands the first on Android. */
+/** A second call rejects on iOS, and leaves the first one pending on Android. */
 export async function sendSMSAsync(to: string, body: string) {
   await system.appProcess.simulateCall('composer');
   system.device.composedMessages.push({ to, body });

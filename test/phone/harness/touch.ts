@@ -1,13 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import { system } from './system';
 
 const ELEMENT_SIZE = 200;
-
-export async function pressButton({ clock }, name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(() => clock.advance(0));
-}
 
 /**
  * Touches `element` one point inside its right edge. Responder events, unlike `fireEvent.press`,
