@@ -101,7 +101,7 @@ async function main(): Promise<void> {
     EXPO_PUBLIC_DEV_HUB_URL: `http://${hostname}:${ports.hub}`,
   });
   expo.stdout.pipe(process.stdout);
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
+  for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) process.on(event, () => expo.kill());
   void waitForMetro(ports.app).then(() => printAddresses(hostname, ports));
 
   const [exitCode] = await once(expo, 'exit');

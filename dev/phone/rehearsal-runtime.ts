@@ -4,24 +4,14 @@ import { runSafely } from '@/services/logger';
 import type { Services } from '@/services/services';
 import { createRuntime, type Runtime } from '@/stores/runtime';
 
-import { type PhoneConditions, type Role, TEST_ACCOUNTS } from '../protocol';
+import type { PhoneConditions, Role } from '../protocol';
 import { INITIAL_CONDITIONS } from '../rehearsal/places';
 import type { HostWindow } from './host-window';
 import type { Overlay } from './overlay';
 import { createRehearsalNotifier, createRehearsalStorage } from './rehearsal-device';
 import { createRehearsalLocation } from './rehearsal-location';
 import { createSwitchedNetwork, createSwitchedPushReceiver } from './rehearsal-network';
-
-async function signInTestAccount(runtime: Runtime, role: Role, code: string): Promise<void> {
-  const { country, position, preferences, session } = runtime;
-  const { email, firstName, testNumber } = TEST_ACCOUNTS[role];
-  await Promise.all([position.refreshFix(), country.loadBorders()]);
-  await session.signIn({ email, code });
-  const isResponder = role === 'volunteer';
-  const responderCountry = isResponder ? country.state.getState().detected.country : null;
-  await session.updateProfile({ firstName, testNumber, isResponder, responderCountry });
-  preferences.updatePreferences({ hasFinishedOnboarding: true });
-}
+import { signInTestAccount } from './test-login';
 
 /** Creates the runtime of a phone on the rehearsal page, which controls its surroundings. */
 export function createRehearsalRuntime(

@@ -16,7 +16,7 @@ const test = baseTest.extend<{ caller: Phone }>({
 
 const URL_PATTERNS = {
   fonts: /\.ttf$/,
-  'lazy chunks': /\/_expo\/static\/js\/web\/(?!index-|__)/,
+  'the lazy borders chunk': /\/country-\w+\.js$/,
   'the server': `${EXPORT_API_URL}/**`,
 };
 
@@ -45,6 +45,22 @@ for (const [resourceName, urlPattern] of Object.entries(URL_PATTERNS)) {
     });
   }
 }
+
+test('the hold dials, in English, when the translation chunk fails', async ({
+  backend,
+  createPhone,
+}) => {
+  const session = await backend.createUser(CALLER.profile);
+  const caller = await createPhone({ position: SCENE, session, locale: 'de-DE' });
+  const html = await (await caller.page.request.get('/')).text();
+  const isLazyChunk = ({ pathname }: URL) => pathname.endsWith('.js') && !html.includes(pathname);
+  await caller.page.route(isLazyChunk, FAULTS.fail);
+  await caller.page.goto('/');
+
+  await raiseAlert(caller);
+
+  await expect.poll(() => caller.dialedNumbers).toEqual(['112']);
+});
 
 test('a signed-out phone offers the call while the server hangs', async ({ createPhone }) => {
   const phone = await createPhone({ position: SCENE, locale: 'en-DE' });

@@ -4,7 +4,6 @@ import type { Session } from '@nearhand/domain/contract/auth';
 import type { Profile } from '@nearhand/domain/contract/profile';
 import type { ProfilePatch } from '@nearhand/domain/contract/profile-patch';
 
-import type { ServerActivity } from '../../../dev/protocol';
 import { type Backend, startBackend } from '../../../dev/server/start-backend';
 import type { SmsMessage } from '../../../server/sms-gateway';
 import { createTestDatabase, type TestDatabase } from '../../support/database';
@@ -22,7 +21,7 @@ export interface TestBackend extends Backend {
   /** The newest code mailed to `email`. */
   getSignInCode(email: string): string;
   /** Signs a new user in with a mailed code, then applies `profilePatch`. */
-  createUser(profilePatch: ProfilePatch): Promise<User>;
+  createUser(profilePatch: ProfilePatch, email?: string): Promise<User>;
 }
 
 function createRequest(apiUrl: string, token?: string): User['request'] {
@@ -59,7 +58,7 @@ export async function startTestBackend(appUrl: string): Promise<TestBackend> {
 
   const codesByEmail = new Map<string, string | null>();
   const texts: SmsMessage[] = [];
-  backend.activities.subscribe((activity: ServerActivity) => {
+  backend.activities.subscribe((activity) => {
     if (activity.kind === 'mail') codesByEmail.set(activity.to, activity.code);
     if (activity.kind === 'text') texts.push({ to: activity.to, body: activity.body });
   });
@@ -70,8 +69,10 @@ export async function startTestBackend(appUrl: string): Promise<TestBackend> {
     return code;
   }
 
-  async function createUser(profilePatch: ProfilePatch): Promise<User> {
-    const email = `${randomUUID()}@example.org`;
+  async function createUser(
+    profilePatch: ProfilePatch,
+    email = `${randomUUID()}@example.org`,
+  ): Promise<User> {
     const requestAnonymously = createRequest(backend.apiUrl);
     await requestAnonymously('POST', '/auth/code', { email });
     const code = getSignInCode(email);
