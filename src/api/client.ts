@@ -1,5 +1,4 @@
 import { SECOND_MS } from '@nearhand/domain/duration';
-import axios, { type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 
 import { type Clock, resolveWithin } from '@/lib/clock';
@@ -40,23 +39,19 @@ export function buildAuthorizationHeader(token: string | null): Record<string, s
 }
 
 export function createClient({ clock, credentials, network }: ApiDependencies): SendRequest {
-  const http = axios.create({
-    baseURL: network.apiUrl,
-    adapter: 'fetch',
-    // @ts-expect-error axios documents null for a custom fetch, but its types omit it.
-    env: { fetch: network.fetch, Request: null, Response: null },
-    validateStatus: null,
-  });
-
   async function fetchResponse(
     { method, path, body, isPublic = false }: ApiRequest<unknown>,
     signal: AbortSignal,
-  ): Promise<AxiosResponse<unknown>> {
+  ): Promise<{ status: number; data: unknown }> {
     const token = isPublic ? null : await credentials.getToken();
     const headers = buildAuthorizationHeader(token);
-    const response = await http.request({ method, url: path, data: body, headers, signal });
-    if (isSessionRejection(response.status, response.data)) credentials.reportRejectedToken(token);
-    return response;
+    if (body !== undefined) headers['Content-Type'] = 'application/json';
+    const init = { method, headers, body: JSON.stringify(body), signal };
+    const response = await network.fetch(network.apiUrl + path, init);
+    // Neither a 204 nor a proxy's error page has a JSON body.
+    const data: unknown = await response.json().catch(() => undefined);
+    if (isSessionRejection(response.status, data)) credentials.reportRejectedToken(token);
+    return { status: response.status, data };
   }
 
   return async <Result>(request: ApiRequest<Result>) => {
