@@ -1,9 +1,9 @@
-import { OverlayProvider } from '@gluestack-ui/core/overlay/creator';
 import { DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
 import { AlertRestoration } from '@/components/alert/alert-restoration';
 import { OfferRouting } from '@/components/responder/offer-routing';
+import { OverlayProvider } from '@/components/ui/sheet-modal';
 import { useEntryStage } from '@/hooks/use-entry-stage';
 import { useTheme } from '@/hooks/use-theme';
 
