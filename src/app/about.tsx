@@ -1,1 +1,3 @@
-export { AboutScreen as default } from '@/components/about/about-screen';
+import { getDeferredScreen } from '@/components/deferred/deferred-screen';
+
+export default getDeferredScreen('AboutScreen');

@@ -1,1 +1,3 @@
-export { CountryScreen as default } from '@/components/settings/country-screen';
+import { getDeferredScreen } from '@/components/deferred/deferred-screen';
+
+export default getDeferredScreen('CountryScreen');

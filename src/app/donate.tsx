@@ -1,1 +1,3 @@
-export { DonateScreen as default } from '@/components/donate/donate-screen';
+import { getDeferredScreen } from '@/components/deferred/deferred-screen';
+
+export default getDeferredScreen('DonateScreen');

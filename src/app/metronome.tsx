@@ -1,1 +1,3 @@
-export { MetronomeScreen as default } from '@/components/metronome/metronome-screen';
+import { getDeferredScreen } from '@/components/deferred/deferred-screen';
+
+export default getDeferredScreen('MetronomeScreen');

@@ -1,1 +1,3 @@
-export { OnboardingScreen as default } from '@/components/onboarding/onboarding-screen';
+import { getDeferredScreen } from '@/components/deferred/deferred-screen';
+
+export default getDeferredScreen('OnboardingScreen');

@@ -1,1 +1,3 @@
-export { SignInScreen as default } from '@/components/sign-in/sign-in-screen';
+import { getDeferredScreen } from '@/components/deferred/deferred-screen';
+
+export default getDeferredScreen('SignInScreen');

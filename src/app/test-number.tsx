@@ -1,1 +1,3 @@
-export { TestNumberScreen as default } from '@/components/settings/test-number-screen';
+import { getDeferredScreen } from '@/components/deferred/deferred-screen';
+
+export default getDeferredScreen('TestNumberScreen');

@@ -1,1 +1,3 @@
-export { GroupsScreen as default } from '@/components/groups/groups-screen';
+import { getDeferredScreen } from '@/components/deferred/deferred-screen';
+
+export default getDeferredScreen('GroupsScreen');

@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '@/components/history/history-screen';
+import { getDeferredScreen } from '@/components/deferred/deferred-screen';
+
+export default getDeferredScreen('HistoryScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/components/settings/settings-screen';
+import { getDeferredScreen } from '@/components/deferred/deferred-screen';
+
+export default getDeferredScreen('SettingsScreen');

@@ -1,1 +1,3 @@
-export { DrillScreen as default } from '@/components/history/drill-screen';
+import { getDeferredScreen } from '@/components/deferred/deferred-screen';
+
+export default getDeferredScreen('DrillScreen');

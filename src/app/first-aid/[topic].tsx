@@ -1,1 +1,3 @@
-export { FirstAidTopicScreen as default } from '@/components/first-aid/first-aid-topic-screen';
+import { getDeferredScreen } from '@/components/deferred/deferred-screen';
+
+export default getDeferredScreen('FirstAidTopicScreen');

@@ -1,1 +1,3 @@
-export { FirstAidScreen as default } from '@/components/first-aid/first-aid-screen';
+import { getDeferredScreen } from '@/components/deferred/deferred-screen';
+
+export default getDeferredScreen('FirstAidScreen');

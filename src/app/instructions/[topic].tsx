@@ -1,1 +1,3 @@
-export { InstructionTopicScreen as default } from '@/components/instructions/instruction-topic-screen';
+import { getDeferredScreen } from '@/components/deferred/deferred-screen';
+
+export default getDeferredScreen('InstructionTopicScreen');

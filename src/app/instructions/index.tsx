@@ -1,1 +1,3 @@
-export { InstructionsScreen as default } from '@/components/instructions/instructions-screen';
+import { getDeferredScreen } from '@/components/deferred/deferred-screen';
+
+export default getDeferredScreen('InstructionsScreen');

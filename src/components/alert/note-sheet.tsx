@@ -1,15 +1,14 @@
 import { noteSchema } from '@nearhand/domain/contract/fields';
 import House from 'lucide-react-native/icons/house';
-import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { FormTextField } from '@/components/ui/form-text-field';
 import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
 import { usePreference } from '@/hooks/use-preference';
 import { useRuntime } from '@/hooks/use-runtime';
-import { useTextForm } from '@/hooks/use-text-form';
+import { describeError, describeFieldError } from '@/lib/i18n/describe-error';
 
 interface NoteSheetProps {
   isOpen: boolean;
@@ -17,40 +16,51 @@ interface NoteSheetProps {
   savedNote: string;
 }
 
-/** The form outlives the sheet's content, so closing the sheet keeps the draft. */
+/** The draft outlives the sheet's content, so closing the sheet keeps it. */
 export function NoteSheet({ savedNote, ...sheet }: NoteSheetProps): ReactElement {
   const { t } = useTranslation();
   const { saveNote } = useRuntime().alert;
   const homeNote = usePreference('homeNote');
-  const form = useTextForm({
-    schema: noteSchema,
-    savedText: savedNote,
-    onSubmit: (note) => saveNote(note).then(sheet.onClose),
-  });
-  const draft = useWatch({ control: form.control, name: 'text' });
+  // Not `useTextForm`: react-hook-form is in the deferred chunk, and an alert waits for no chunk.
+  const [draft, setDraft] = useState<string | null>(null);
+  const [isSending, setIsSending] = useState(false);
+  const [sendErrorMessage, setSendErrorMessage] = useState<string>();
+  const text = draft ?? savedNote;
+  const parsedNote = noteSchema.safeParse(text);
+
+  async function sendNote(): Promise<void> {
+    if (!parsedNote.success) return;
+    setIsSending(true);
+    setSendErrorMessage(undefined);
+    try {
+      await saveNote(parsedNote.data);
+      setDraft(null);
+      sheet.onClose();
+    } catch (error) {
+      setSendErrorMessage(describeError(t, error));
+    }
+    setIsSending(false);
+  }
 
   const footer = (
-    <Button
-      label={t('alert.note.send')}
-      size="large"
-      isLoading={form.isSubmitting}
-      onPress={form.submit}
-    />
+    <Button label={t('alert.note.send')} size="large" isLoading={isSending} onPress={sendNote} />
   );
   return (
     <Sheet title={t('alert.note.title')} footer={footer} {...sheet}>
-      {draft.includes(homeNote) ? null : (
+      {text.includes(homeNote) ? null : (
         <Button
           label={t('alert.note.useHomeNote')}
           icon={House}
           variant="secondary"
-          onPress={() => form.resetText(`${homeNote}\n${draft}`.trim())}
+          onPress={() => setDraft(`${homeNote}\n${text}`.trim())}
         />
       )}
-      <FormTextField
-        form={form}
+      <TextField
         label={t('alert.note.label')}
         hint={t('alert.note.hint')}
+        errorMessage={describeFieldError(t, parsedNote.error?.issues[0]) ?? sendErrorMessage}
+        value={text}
+        onChangeText={setDraft}
         multiline
       />
     </Sheet>

@@ -4,6 +4,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 
+import { DeferredScreenProvider } from '@/components/deferred/deferred-screen';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { RuntimeContext } from '@/hooks/use-runtime';
 import type { Runtime } from '@/stores/runtime';
@@ -31,7 +32,9 @@ export function AppRoot({ runtime, routes }: AppRootProps): ReactElement {
           <KeyboardProvider>
             <ThemeProvider>
               <ErrorBoundary FallbackComponent={CrashScreen} onError={handleRenderError}>
-                <ExpoRoot context={routes} />
+                <DeferredScreenProvider>
+                  <ExpoRoot context={routes} />
+                </DeferredScreenProvider>
               </ErrorBoundary>
             </ThemeProvider>
           </KeyboardProvider>
