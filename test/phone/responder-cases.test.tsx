@@ -157,7 +157,7 @@ describe('map', () => {
   }
 
   it('shows the drawn route, coordinates and maps button, with no Mapbox call, without a token', async () => {
-    const phone = await acceptRequest({ mapboxToken: null });
+    await acceptRequest({ mapboxToken: null });
 
     await pressButton('Maps app');
 
