@@ -30,7 +30,7 @@ test('first aid opens offline once Home has preloaded the chunk', async ({ calle
   await caller.getButton(/^First aid/).click();
   await caller.getButton(/^CPR for an adult/).click();
 
-  await expect(caller.getHeading('Check that it is safe')).toBeVisible();
+  await expect(caller.getHeading('CPR for an adult')).toBeVisible();
 });
 
 test('a signed-out phone calls the local number without the chunk', async ({ createPhone }) => {
