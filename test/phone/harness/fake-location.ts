@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { system } from './system';
 
-export const Accuracy = { Balanced: 3, High: 4 };
+const Accuracy = { Balanced: 3, High: 4 };
 
 const toLocationObject = ({ lat, lon, accuracyM, timestamp }) => ({
   coords: {
@@ -41,39 +41,43 @@ async function requestPermission(scope: 'foreground' | 'background') {
   system.device.locationAccess[scope] = system.device.promptAnswer;
 }
 
-export const getForegroundPermissionsAsync = async () => getPermission('foreground');
-export const getBackgroundPermissionsAsync = async () => getPermission('background');
-export const requestForegroundPermissionsAsync = () => requestPermission('foreground');
-export const requestBackgroundPermissionsAsync = () => requestPermission('background');
-export const hasServicesEnabledAsync = async () => system.device.locationAccess.areServicesEnabled;
+export const fakeLocation = {
+  Accuracy,
+  getForegroundPermissionsAsync: async () => getPermission('foreground'),
+  getBackgroundPermissionsAsync: async () => getPermission('background'),
+  requestForegroundPermissionsAsync: () => requestPermission('foreground'),
+  requestBackgroundPermissionsAsync: () => requestPermission('background'),
+  hasServicesEnabledAsync: async () => system.device.locationAccess.areServicesEnabled,
 
-export async function getCurrentPositionAsync({ accuracy = Accuracy.Balanced, ...options } = {}) {
-  const { device, appProcess } = system;
-  startRequest(options);
-  const isAllowed = appProcess.isForeground || getPermission('background').granted;
-  if (!isAllowed) return new Promise(() => {});
-  await appProcess.simulateCall('currentFix');
-  if (device.position === null) throw new Error('Current location is unavailable.');
-  const fix = measureFix(device, appProcess);
-  return toLocationObject(accuracy >= Accuracy.High ? fix : { ...fix, accuracyM: 100 });
-}
+  async getCurrentPositionAsync({ accuracy = Accuracy.Balanced, ...options } = {}) {
+    const { device, appProcess } = system;
+    startRequest(options);
+    const isAllowed = appProcess.isForeground || getPermission('background').granted;
+    if (!isAllowed) return new Promise(() => {});
+    await appProcess.simulateCall('currentFix');
+    if (device.position === null) throw new Error('Current location is unavailable.');
+    const fix = measureFix(device, appProcess);
+    return toLocationObject(accuracy >= Accuracy.High ? fix : { ...fix, accuracyM: 100 });
+  },
 
-export async function getLastKnownPositionAsync() {
-  startRequest({ mayShowUserSettingsDialog: false });
-  await system.appProcess.simulateCall('lastKnownFix');
-  return system.device.lastKnownFix && toLocationObject(system.device.lastKnownFix);
-}
+  async getLastKnownPositionAsync() {
+    startRequest({ mayShowUserSettingsDialog: false });
+    await system.appProcess.simulateCall('lastKnownFix');
+    return system.device.lastKnownFix && toLocationObject(system.device.lastKnownFix);
+  },
 
-export async function watchPositionAsync(options, listener) {
-  startRequest(options);
-  return {
-    remove: system.appProcess.events.fix.subscribe((fix) => listener(toLocationObject(fix))),
-  };
-}
+  async watchPositionAsync(options, listener) {
+    startRequest(options);
+    return {
+      remove: system.appProcess.events.fix.subscribe((fix) => listener(toLocationObject(fix))),
+    };
+  },
 
-export async function reverseGeocodeAsync() {
-  const { device, appProcess } = system;
-  if (Platform.OS === 'android' && !appProcess.isForeground) throw new Error('Geocoder is paused.');
-  await appProcess.simulateCall('geocoder');
-  return device.geocodedCountry === null ? [] : [{ isoCountryCode: device.geocodedCountry }];
-}
+  async reverseGeocodeAsync() {
+    const { device, appProcess } = system;
+    if (Platform.OS === 'android' && !appProcess.isForeground)
+      throw new Error('Geocoder is paused.');
+    await appProcess.simulateCall('geocoder');
+    return device.geocodedCountry === null ? [] : [{ isoCountryCode: device.geocodedCountry }];
+  },
+};

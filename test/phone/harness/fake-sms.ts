@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { system } from './system';
 
 /** A second call rejects on iOS, and leaves the first one pending on Android. */
-export async function sendSMSAsync(to: string, body: string) {
+async function sendSMSAsync(to: string, body: string) {
   await system.appProcess.simulateCall('composer');
   system.device.composedMessages.push({ to, body });
   if (Platform.OS === 'ios' && system.closeComposer !== null) {
@@ -13,3 +13,5 @@ export async function sendSMSAsync(to: string, body: string) {
   system.closeComposer = null;
   return { result: Platform.OS === 'android' ? 'unknown' : system.device.composerResult };
 }
+
+export const fakeSms = { sendSMSAsync };

@@ -5,12 +5,12 @@ import { system as mockSystem } from './system';
 installNativeModules();
 
 jest.mock('@rnmapbox/maps', () => require('./fake-mapbox').fakeMapbox);
-jest.mock('expo-location', () => require('./fake-location'));
+jest.mock('expo-location', () => require('./fake-location').fakeLocation);
 jest.mock('expo-notifications', () => require('./fake-notifications').fakeNotifications);
 jest.mock('expo-task-manager', () => require('./fake-notifications').fakeTaskManager);
 jest.mock('expo-secure-store', () => require('./fake-storage').fakeSecureStore);
 jest.mock('react-native-mmkv', () => require('./fake-storage').fakeMmkv);
-jest.mock('expo-sms', () => require('./fake-sms'));
+jest.mock('expo-sms', () => require('./fake-sms').fakeSms);
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo/fetch', () => ({ fetch: (url, init) => mockSystem.fetch(url, init) }));
 
