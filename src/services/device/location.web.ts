@@ -1,6 +1,7 @@
 import type { Fix, LocationProvider } from '../location';
 import { runSafely } from '../logger';
 import type { PermissionStatus } from '../system-settings';
+import { clock } from './clock';
 import { toFix } from './fix';
 import { logger } from './logger';
 
@@ -41,8 +42,11 @@ export const location: LocationProvider = {
   requestBackgroundPermission: async () => {},
   async getCurrentFix() {
     if (!(await hasPermission())) return { kind: 'denied' };
+    const requestedAt = clock.now();
     const fix = await requestFix(FRESH_FIX_OPTIONS);
-    return fix === null ? { kind: 'noSignal' } : { kind: 'located', fix };
+    if (fix === null) return { kind: 'noSignal' };
+    // `maximumAge: 0` vouches for the position, but a browser can date an unchanged one earlier.
+    return { kind: 'located', fix: { ...fix, timestamp: Math.max(fix.timestamp, requestedAt) } };
   },
   getLastKnownFix: async () => ((await hasPermission()) ? requestFix(CACHED_FIX_OPTIONS) : null),
   watchFixes(listener) {

@@ -1,6 +1,0 @@
-import type { Dialer } from '../telephony';
-import { openProtocolLink } from './protocol-link.web';
-
-export const dialer: Dialer = {
-  open: async (number) => openProtocolLink(`tel:${number}`),
-};
