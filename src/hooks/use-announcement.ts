@@ -1,11 +1,24 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Reads `message` out on iOS, which has no live regions. Pair it with `aria-live` elsewhere. */
-export function useAnnouncement(message: string | undefined): void {
-  useEffect(() => {
-    if (Platform.OS === 'ios' && message) {
-      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+import { useIsScreenFocused } from './use-is-screen-focused';
+
+/**
+ * Reads `message` out on iOS, which has no live regions. Pair it with `aria-live` elsewhere.
+ * A covered screen stays silent. `onlyOnChange` skips the message of the first render.
+ */
+export function useAnnouncement(message: string | undefined, { onlyOnChange = false } = {}): void {
+  const isScreenFocused = useIsScreenFocused();
+  const previousMessage = useRef(onlyOnChange ? message : undefined);
+
+  const announceText = useEffectEvent((text: string) => {
+    if (Platform.OS === 'ios' && isScreenFocused) {
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
     }
+  });
+
+  useEffect(() => {
+    if (message && message !== previousMessage.current) announceText(message);
+    previousMessage.current = message;
   }, [message]);
 }

@@ -8,6 +8,8 @@ export interface Theme {
   direction: 'ltr' | 'rtl';
   /** Until Inter has loaded, or if it fails to, text uses the system font. */
   areFontsLoaded: boolean;
+  /** The user's text size, up to `MAX_FONT_SCALE`. */
+  fontScale: number;
   prefersReducedMotion: boolean;
 }
 
@@ -17,6 +19,7 @@ export const ThemeContext = createContext<Theme>({
   colors: COLORS.light,
   direction: 'ltr',
   areFontsLoaded: false,
+  fontScale: 1,
   prefersReducedMotion: false,
 });
 

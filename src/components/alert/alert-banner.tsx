@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ export function AlertBanner(): ReactElement | null {
     <StatusStrip
       label={t(alertMode === 'test' ? 'alert.returnToTest' : 'alert.returnToAlert')}
       tone={alertMode === 'test' ? 'test' : 'emergency'}
-      icon={Siren}
+      icon={alertMode === 'test' ? FlaskConical : Siren}
       onPress={() => router.navigate('/alert')}
     />
   );

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { PinnedContent } from '@/components/ui/font-scale-limit';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -45,6 +46,7 @@ export function CallCard({ alert }: { alert: RunningAlert }): ReactElement {
 
   const isTest = isTestAlarm(alert);
   const color = isTest ? 'onTest' : 'onEmergency';
+  const timer = <ElapsedTime since={alert.raisedAt} color={color} />;
   const { primary, nearby, alternatives } = listCallNumbers(alert);
   const helpTitle = t(
     alternatives.length > 0 ? 'alert.call.helpWithNumbers' : 'alert.call.hangUpTitle',
@@ -63,49 +65,55 @@ export function CallCard({ alert }: { alert: RunningAlert }): ReactElement {
 
   return (
     <View className={`gap-2 rounded-xl px-4 pt-3 ${isTest ? 'bg-test' : 'bg-emergency'}`}>
-      <View>
-        <View className="flex-row items-start justify-between gap-3">
-          <Text variant="label" color={color}>
-            {describeNumber()}
-          </Text>
-          <ElapsedTime since={alert.raisedAt} color={color} />
+      <PinnedContent>
+        {/* The timer shares the shorter line: a test number is long, and its label short. */}
+        <View>
+          <View className="flex-row items-center justify-between gap-3">
+            <Text variant="label" color={color}>
+              {describeNumber()}
+            </Text>
+            {isTest ? timer : null}
+          </View>
+          <View className="flex-row items-center justify-between gap-3">
+            <Text variant="figure" size={isTest ? 24 : 36} allowFontScaling={false} color={color}>
+              {formatLeftToRight(primary)}
+            </Text>
+            {isTest ? null : timer}
+          </View>
         </View>
-        <Text variant="figure" color={color} className={isTest ? '' : 'text-4xl'}>
-          {formatLeftToRight(primary)}
-        </Text>
-      </View>
-      <Button label={callLabel} icon={Phone} variant={color} size="large" onPress={openDialer} />
-      {nearby.map(({ country, number }) => (
-        <Button
-          key={number}
-          label={t('alert.call.callCountry', {
-            number: formatLeftToRight(number),
-            country: formatCountry(country),
-          })}
-          icon={Phone}
-          variant={color}
-          onPress={() => openDialer(number)}
-        />
-      ))}
-      <View>
-        <Text color={color} align="center">
-          {t('alert.call.instruction')}
-        </Text>
-        <Touchable
-          onPress={() => setIsHelpOpen(true)}
-          className="min-h-12 justify-center rounded-xl"
-        >
-          <Text
-            variant="caption"
-            weight="semibold"
-            color={color}
-            align="center"
-            className="underline"
-          >
-            {helpTitle}
+        <Button label={callLabel} icon={Phone} variant={color} size="large" onPress={openDialer} />
+        {nearby.map(({ country, number }) => (
+          <Button
+            key={number}
+            label={t('alert.call.callCountry', {
+              number: formatLeftToRight(number),
+              country: formatCountry(country),
+            })}
+            icon={Phone}
+            variant={color}
+            onPress={() => openDialer(number)}
+          />
+        ))}
+        <View>
+          <Text color={color} align="center">
+            {t('alert.call.instruction')}
           </Text>
-        </Touchable>
-      </View>
+          <Touchable
+            onPress={() => setIsHelpOpen(true)}
+            className="min-h-12 justify-center rounded-xl py-2 web:-outline-offset-4"
+          >
+            <Text
+              variant="caption"
+              weight="semibold"
+              color={color}
+              align="center"
+              className="underline"
+            >
+              {helpTitle}
+            </Text>
+          </Touchable>
+        </View>
+      </PinnedContent>
       <CallHelpSheet
         isOpen={isHelpOpen}
         onClose={() => setIsHelpOpen(false)}

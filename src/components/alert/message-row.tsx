@@ -43,7 +43,7 @@ export function MessageRow({ alert }: { alert: RunningAlert }): ReactElement {
   const status = getMessageStatus(alert);
   const number = formatLeftToRight(getMessageRecipient(alert));
   const statusText = t(`alert.message.statuses.${status}`, { number });
-  useAnnouncement(statusText);
+  useAnnouncement(statusText, { onlyOnChange: true });
 
   const condition = isTestAlarm(alert)
     ? null
@@ -59,7 +59,7 @@ export function MessageRow({ alert }: { alert: RunningAlert }): ReactElement {
         <LinkRow
           icon={STATUS_ICONS[status]}
           label={statusText}
-          description={`${t('alert.position.describe')}\n${conditionText}`.trim()}
+          description={`${t('alert.position.describe')} ${conditionText}`.trim()}
           onPress={() => setIsSheetOpen(true)}
         />
       </View>

@@ -1,5 +1,5 @@
 import { noteSchema } from '@nearhand/domain/contract/fields';
-import House from 'lucide-react-native/icons/house';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -50,7 +50,7 @@ export function NoteSheet({ savedNote, ...sheet }: NoteSheetProps): ReactElement
       {text.includes(homeNote) ? null : (
         <Button
           label={t('alert.note.useHomeNote')}
-          icon={House}
+          icon={DoorOpen}
           variant="secondary"
           onPress={() => setDraft(`${homeNote}\n${text}`.trim())}
         />

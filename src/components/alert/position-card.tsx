@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import { usePermissionRemedy } from '@/hooks/use-permission-remedy';
@@ -45,9 +46,13 @@ function KnownPosition({ position }: { position: AlertPosition }): ReactElement 
       <Text variant="figure" selectable>
         {formatLeftToRight(formatCoordinates(position))}
       </Text>
-      <Text variant="caption" color="muted">
-        {details.join(' ')}
-      </Text>
+      <View className="flex-row flex-wrap gap-x-1">
+        {details.map((detail) => (
+          <Text key={detail} variant="caption" color="muted">
+            {detail}
+          </Text>
+        ))}
+      </View>
       {warnings.map((warning) => (
         <Text key={warning} variant="caption" weight="semibold" color="warningContent">
           {warning}
@@ -83,10 +88,14 @@ export function PositionCard({ alert }: { alert: RunningAlert }): ReactElement {
   const { t } = useTranslation();
   const { position, locationProblem } = alert;
   const isLocating = position === null && locationProblem === null;
+  const outcome = position
+    ? `${t('alert.position.title')}: ${formatCoordinates(position)}`
+    : t('alert.position.unavailable');
+  useAnnouncement(isLocating ? undefined : outcome, { onlyOnChange: true });
   return (
     <Card className="gap-1 py-3">
       <CardHeading icon={MapPin} title={t('alert.position.title')} isBusy={isLocating} />
-      <View aria-live="polite">
+      <View aria-live="polite" className="gap-1">
         {position ? (
           <KnownPosition position={position} />
         ) : (

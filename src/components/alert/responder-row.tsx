@@ -15,6 +15,7 @@ import { IconCircle } from '@/components/ui/icon-circle';
 import { Text } from '@/components/ui/text';
 import { type Tone, TONES } from '@/components/ui/tones';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { formatElapsedTime } from '@/lib/i18n/formatters';
 
 const STATUS_STYLES: Record<ResponseStatus, { icon: LucideIcon; tone: Tone }> = {
@@ -35,6 +36,7 @@ interface ResponderRowProps {
 export function ResponderRow({ responder, incident }: ResponderRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
+  const { isNarrow } = useWindowLayout();
   const { firstName, distanceM, task, answeredAfterMs, arrivedAfterMs } = responder;
   // The server also calls an offer `withdrawn` when the incident ended before any answer.
   const isUnanswered = responder.status === 'withdrawn' && answeredAfterMs === null;
@@ -56,7 +58,7 @@ export function ResponderRow({ responder, incident }: ResponderRowProps): ReactE
 
   return (
     <View accessible className="flex-row gap-3">
-      <IconCircle icon={icon} tone={tone} />
+      {isNarrow ? null : <IconCircle icon={icon} tone={tone} />}
       <View className="flex-1 justify-center">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
           <Text variant="label">{firstName ?? t('common.unnamed')}</Text>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import BriefcaseMedical from 'lucide-react-native/icons/briefcase-medical';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,7 @@ export function SceneActions({ alert: { incident } }: { alert: RunningAlert }): 
       <View className="flex-row flex-wrap gap-2">
         <Button
           label={t('alert.firstAid')}
-          icon={HeartPulse}
+          icon={BriefcaseMedical}
           className="shrink grow"
           onPress={() => router.push('/first-aid')}
         />

@@ -31,6 +31,7 @@ export function DirectCallButton({ variant, size }: DirectCallButtonProps): Reac
         icon={Phone}
         variant={isTest ? 'test' : variant}
         size={size}
+        className="px-2"
         onPress={() => {
           setHasFailed(false);
           dialer.open(number).catch(() => setHasFailed(true));

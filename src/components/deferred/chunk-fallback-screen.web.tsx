@@ -36,6 +36,7 @@ export function ChunkFallbackScreen({
     >
       {hasFailed ? (
         <StateView
+          headingLevel={1}
           icon={CloudOff}
           tone="warning"
           title={t('common.screenLoadFailed.title')}

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import HandHeart from 'lucide-react-native/icons/hand-heart';
+import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,17 +30,13 @@ export function DonateScreen(): ReactElement {
     }
     if (tips.length === 0) {
       return (
-        <StateView icon={HandHeart} title={t('donate.heading')} message={t('donate.unavailable')} />
+        <StateView icon={Heart} title={t('donate.heading')} message={t('donate.unavailable')} />
       );
     }
     return (
       <>
         <View>
-          <StateView
-            icon={HandHeart}
-            title={t('donate.heading')}
-            message={t('donate.explanation')}
-          />
+          <StateView icon={Heart} title={t('donate.heading')} message={t('donate.explanation')} />
         </View>
         <TipList tips={tips} />
       </>

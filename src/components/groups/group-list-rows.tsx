@@ -19,7 +19,7 @@ export function SectionHeadingRow({ section, membershipCount }: SectionHeading):
   const isEmpty = membershipCount === 0;
   return (
     <View className="pb-2 pt-4">
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2">
         <Text variant="heading" headingLevel={2}>
           {t(`groups.${section}.title`)}
         </Text>

@@ -26,9 +26,10 @@ export function OwnGroupCard({ group }: { group: OwnGroup }): ReactElement {
       <Text
         selectable
         allowFontScaling={false}
-        weight="bold"
+        variant="hero"
+        size={40}
         align="center"
-        className="pb-2 text-[40px] leading-[48px] tracking-[3px]"
+        className="pb-2 tracking-[3px]"
       >
         {formatLeftToRight(group.joinCode)}
       </Text>

@@ -27,12 +27,7 @@ function FaceLine({ text, diameter, fontSize, ...style }: FaceLineProps): ReactE
   const fittingSize = (diameter * TEXT_WIDTH_RATIO) / (text.length * CHARACTER_WIDTH_RATIO);
   const size = Math.max(12, Math.min(fontSize, fittingSize));
   return (
-    <Text
-      allowFontScaling={false}
-      align="center"
-      style={{ fontSize: size, lineHeight: size * 1.35 }}
-      {...style}
-    >
+    <Text allowFontScaling={false} align="center" variant="title" size={size} {...style}>
       {text}
     </Text>
   );

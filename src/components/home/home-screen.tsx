@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
-import { Wordmark } from '@/components/brand/wordmark';
+import { BrandHeader } from '@/components/brand/brand-header';
 import { ResponderCard } from '@/components/responder/responder-card';
 import { TabScreen } from '@/components/shell/tab-screen';
 import { ModeSwitch } from '@/components/test-mode/mode-switch';
 import { useFixOnFocus } from '@/hooks/use-fix-on-focus';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { EmergencyButton } from './emergency-button';
 import { HomeLinks } from './home-links';
@@ -17,6 +18,7 @@ const BUTTON_MARGIN = 8;
 
 export function HomeScreen(): ReactElement {
   const [buttonSize, setButtonSize] = useState(BUTTON_MIN_SIZE);
+  const { isLandscapePhone } = useWindowLayout();
   useFixOnFocus();
 
   function fitButton({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -25,23 +27,34 @@ export function HomeScreen(): ReactElement {
     if (availableSize > 0) setButtonSize(Math.min(availableSize, BUTTON_MAX_SIZE));
   }
 
+  const header = (
+    <View className="pt-1">
+      <BrandHeader>
+        <ModeSwitch />
+      </BrandHeader>
+    </View>
+  );
+
   // The button stays outside the scroll view, which would take over a finger that drifts.
   return (
     <TabScreen layout="fill">
-      <View className="w-full max-w-column flex-1 self-center">
-        <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 pt-2">
-          <Wordmark />
-          <ModeSwitch />
-        </View>
+      <View
+        className={`flex-1 ${isLandscapePhone ? 'flex-row' : 'w-full max-w-column self-center'}`}
+      >
+        {isLandscapePhone ? null : header}
         <View
           className="shrink-0 grow items-center justify-center"
-          style={{ height: BUTTON_MIN_SIZE + 2 * BUTTON_MARGIN }}
+          style={{ flexBasis: BUTTON_MIN_SIZE + 2 * BUTTON_MARGIN }}
           onLayout={fitButton}
         >
           <EmergencyButton size={buttonSize} />
         </View>
-        <ScrollView alwaysBounceVertical={false} style={{ flexGrow: 0, flexShrink: 1 }}>
-          <View className="gap-2 px-4 pb-1">
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={{ flexGrow: 0, flexShrink: 1, width: isLandscapePhone ? '56%' : '100%' }}
+        >
+          {isLandscapePhone ? header : null}
+          <View className="gap-2 px-4 py-1">
             <HomeNotice />
             <ResponderCard />
             <HomeLinks />

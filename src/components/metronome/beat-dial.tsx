@@ -60,10 +60,10 @@ function DotRing({ mode, compressionCount }: BeatDialProps): ReactElement {
 /** Hidden from screen readers: the sound and the haptics carry the beat. */
 export function BeatDial(props: BeatDialProps): ReactElement {
   const { mode, phase, compressionCount } = props;
-  const { colors, prefersReducedMotion } = useTheme();
+  const { colors, fontScale, prefersReducedMotion } = useTheme();
   const { width, height } = useWindowDimensions();
   const pulse = usePulse(compressionCount);
-  const size = Math.min(0.8 * width, 0.38 * height);
+  const size = Math.min(0.8 * width, (0.38 * height) / Math.max(1, fontScale));
   const discSize = 0.78 * size;
   const isCompressing = phase === 'compressions';
   const contentColor = isCompressing ? 'onPrimary' : 'primary';
@@ -83,12 +83,7 @@ export function BeatDial(props: BeatDialProps): ReactElement {
       <Animated.View style={[discStyle, pulseStyle]}>
         <View className="flex-1 items-center justify-center">
           {isCompressing && mode === 'withBreaths' ? (
-            <Text
-              variant="figure"
-              color={contentColor}
-              allowFontScaling={false}
-              style={{ fontSize: 0.36 * size, lineHeight: 0.44 * size }}
-            >
+            <Text variant="figure" color={contentColor} allowFontScaling={false} size={0.36 * size}>
               {compressionCount}
             </Text>
           ) : (

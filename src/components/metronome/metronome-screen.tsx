@@ -29,13 +29,14 @@ export function MetronomeScreen(): ReactElement {
   const { mode, isMuted, phase, compressionCount } = useStore(metronome.state);
   const isStopped = phase === 'stopped';
   const status = t(`metronome.phase.${phase}`);
-  useAnnouncement(status);
+  useAnnouncement(status, { onlyOnChange: true });
   useScreenAwake();
 
   const muteButton = (
     <IconButton
       icon={isMuted ? VolumeX : Volume2}
       label={t(isMuted ? 'metronome.unmute' : 'metronome.mute')}
+      className="-me-3"
       onPress={() => metronome.setMuted(!isMuted)}
     />
   );

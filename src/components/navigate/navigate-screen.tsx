@@ -12,6 +12,7 @@ import { useLatestFix } from '@/hooks/use-latest-fix';
 import { useOffers } from '@/hooks/use-offers';
 import { usePositionWatch } from '@/hooks/use-position-watch';
 import { useScreenAwake } from '@/hooks/use-screen-awake';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { navigateBack } from '@/lib/navigation';
 import type { AcceptedOffer } from '@/stores/responder/offer';
 import { findOffer } from '@/stores/responder/offer-selectors';
@@ -24,6 +25,7 @@ function ActiveAcceptance({ offer }: { offer: AcceptedOffer }): ReactElement {
   const { t } = useTranslation();
   const { isTest, scene, view } = offer;
   const fix = useLatestFix();
+  const { isLandscapePhone } = useWindowLayout();
   usePositionWatch();
   useScreenAwake();
 
@@ -41,8 +43,10 @@ function ActiveAcceptance({ offer }: { offer: AcceptedOffer }): ReactElement {
           isDirectional
         />
       </View>
-      <SceneMap scene={scene} responder={fix} aeds={view?.aeds ?? []} isTest={isTest} />
-      <ScenePanel offer={offer} />
+      <View className={`flex-1 ${isLandscapePhone ? 'flex-row' : ''}`}>
+        <SceneMap scene={scene} responder={fix} aeds={view?.aeds ?? []} isTest={isTest} />
+        <ScenePanel offer={offer} />
+      </View>
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { AcceptedOffer } from '@/stores/responder/offer';
 
 import { AcceptanceNotice } from './acceptance-notice';
@@ -51,18 +52,21 @@ function ReporterCard({ offer: { scene, view } }: { offer: AcceptedOffer }): Rea
 /** Everything below the map, the most important first. It scrolls when it does not fit. */
 export function ScenePanel({ offer }: { offer: AcceptedOffer }): ReactElement {
   const { scene, view } = offer;
+  const { isLandscapePhone, isNarrow } = useWindowLayout();
+  const testBadge = offer.isTest ? <TestBadge /> : null;
   const isFetchingAed = view?.response.task === 'aed' && !offer.hasArrived;
   const aedRow = <AedRow aeds={view?.aeds ?? []} />;
   return (
-    <View className="max-h-[60%] border-y border-outline">
+    <View className={`border-y border-outline ${isLandscapePhone ? 'w-[56%]' : 'max-h-[60%]'}`}>
       <ScrollView tabIndex={0}>
         <View className="w-full max-w-column gap-3 self-center px-4 py-3">
+          {isNarrow && testBadge ? <View className="flex-row">{testBadge}</View> : null}
           <TaskSummary offer={offer} />
           <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
             <View className="shrink grow basis-52">
               <TravelFigures scene={scene} />
             </View>
-            {offer.isTest ? <TestBadge /> : null}
+            {isNarrow ? null : testBadge}
           </View>
           <AcceptanceNotice offer={offer} />
           {isFetchingAed ? aedRow : null}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import BookOpen from 'lucide-react-native/icons/book-open';
+import BriefcaseMedical from 'lucide-react-native/icons/briefcase-medical';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +27,7 @@ export function SceneShortcuts({ offer }: { offer: AcceptedOffer }): ReactElemen
         <Button
           label={t('navigate.firstAid')}
           variant={offer.hasArrived ? 'primary' : 'secondary'}
-          icon={BookOpen}
+          icon={BriefcaseMedical}
           className="shrink grow px-2"
           onPress={() => router.push('/first-aid')}
         />

@@ -12,6 +12,7 @@ import { IconCircle } from '@/components/ui/icon-circle';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useRuntime } from '@/hooks/use-runtime';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { AcceptedOffer } from '@/stores/responder/offer';
 
 const TASK_ICONS = {
@@ -27,6 +28,7 @@ const TASK_ICONS = {
 export function TaskSummary({ offer }: { offer: AcceptedOffer }): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useRuntime().services;
+  const { isNarrow } = useWindowLayout();
   const task = offer.view?.response.task ?? 'unconfirmed';
   const step = task === 'patient' && offer.hasArrived ? 'atPatient' : task;
   const { title, message } = t(`navigate.tasks.${step}`, { returnObjects: true });
@@ -38,7 +40,9 @@ export function TaskSummary({ offer }: { offer: AcceptedOffer }): ReactElement {
 
   return (
     <View className="flex-row items-start gap-3">
-      <IconCircle icon={TASK_ICONS[step]} tone={offer.isTest ? 'test' : 'emergency'} size={48} />
+      {isNarrow ? null : (
+        <IconCircle icon={TASK_ICONS[step]} tone={offer.isTest ? 'test' : 'emergency'} size={48} />
+      )}
       <View aria-live="assertive" className="flex-1">
         <Text variant="title" headingLevel={1}>
           {title}

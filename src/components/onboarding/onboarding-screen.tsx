@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Wordmark } from '@/components/brand/wordmark';
+import { BrandHeader } from '@/components/brand/brand-header';
 import { SignedOutActions } from '@/components/call/signed-out-actions';
 import { PermissionsScene } from '@/components/illustrations/app/phone-scenes';
 import { AmbulanceScene, HelpNearbyScene } from '@/components/illustrations/app/street-scenes';
@@ -36,12 +35,9 @@ export function OnboardingScreen(): ReactElement {
   return (
     <SlideScreen
       banner={
-        <View className="min-h-14 w-full max-w-column flex-row flex-wrap items-center justify-between self-center px-4">
-          <View accessible role="heading" aria-level={1} className="py-2">
-            <Wordmark />
-          </View>
+        <BrandHeader>
           <LanguageButton />
-        </View>
+        </BrandHeader>
       }
       slides={slides}
       finishAction={{

@@ -12,6 +12,7 @@ import { TestBadge } from '@/components/test-mode/test-badge';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { PinnedContent } from '@/components/ui/font-scale-limit';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -78,7 +79,9 @@ export function OpenRequest({ offer }: { offer: OpenOffer }): ReactElement {
     >
       {canAccept ? null : <Notice message={t('errors.already_responding')} />}
       <Card className="grow gap-0 overflow-hidden p-0">
-        <RequestHero isTest={isTest} />
+        <PinnedContent>
+          <RequestHero isTest={isTest} />
+        </PinnedContent>
         <View className="px-4 py-3">
           <TravelFigures scene={offer.scene} />
         </View>

@@ -2,16 +2,15 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 
-/** Below this window height the emblem would push the distance out of view. */
-const EMBLEM_MIN_WINDOW_HEIGHT = 740;
 const EMBLEM_SIZE = 160;
 const EMBLEM_RINGS = [
   { radius: 80, opacity: 0.1 },
@@ -28,15 +27,15 @@ const APPEARANCES = {
 export function RequestHero({ isTest }: { isTest: boolean }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { height, fontScale } = useWindowDimensions();
-  const hasEmblem = height / fontScale >= EMBLEM_MIN_WINDOW_HEIGHT;
+  // In a short window the emblem would push the distance out of view.
+  const hasEmblem = !useWindowLayout().isShort;
   const { icon, background, content } = APPEARANCES[isTest ? 'test' : 'real'];
   const title = t(isTest ? 'request.testTitle' : 'request.realTitle');
   useAnnouncement(title);
 
   return (
     <View
-      className="grow items-center justify-center gap-1 px-1 py-4"
+      className="grow items-center justify-center gap-1 px-3 py-4"
       style={{ backgroundColor: colors[background] }}
     >
       {hasEmblem ? (

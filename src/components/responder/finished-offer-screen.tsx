@@ -29,7 +29,7 @@ function ClosingCard({ isTest }: { isTest: boolean }): ReactElement {
     <Card className="gap-2">
       <View className="flex-row items-center gap-2">
         <Icon as={HeartHandshake} color="successContent" />
-        <Text variant="heading" headingLevel={3}>
+        <Text variant="heading" headingLevel={2}>
           {t(`navigate.closing.${mode}.title`)}
         </Text>
       </View>
@@ -68,6 +68,7 @@ export function FinishedOfferScreen({ incidentId, offer }: FinishedOfferScreenPr
         <Notice {...t('navigate.notices.withdraw', { returnObjects: true })} />
       ) : null}
       <StateView
+        headingLevel={1}
         icon={isStandDown ? CircleCheck : BellOff}
         tone={isStandDown ? 'success' : 'neutral'}
         title={withdrawalStatus === 'idle' ? title : t('navigate.withdraw.pending')}

@@ -30,18 +30,20 @@ function BoundaryStepper({ boundary }: { boundary: QuietHoursBoundary }): ReactE
   const { t } = useTranslation();
   const { quietTime } = useRuntime().responder;
   const time = useBoundaryTime(boundary);
-  useAnnouncement(time);
+  useAnnouncement(time, { onlyOnChange: true });
   return (
-    <View className="flex-row items-center gap-1 py-2 pe-2 ps-4">
+    <View className="flex-row items-center gap-2 py-2 pe-3 ps-4">
       <View aria-live="polite" className="flex-1">
         <KeyFigure label={t(`responder.quietHours.${boundary}.label`)} value={time} />
       </View>
       <IconButton
+        variant="filled"
         icon={Minus}
         label={t(`responder.quietHours.${boundary}.earlier`)}
         onPress={() => quietTime.shiftBoundary(boundary, -STEP_MINUTES)}
       />
       <IconButton
+        variant="filled"
         icon={Plus}
         label={t(`responder.quietHours.${boundary}.later`)}
         onPress={() => quietTime.shiftBoundary(boundary, STEP_MINUTES)}

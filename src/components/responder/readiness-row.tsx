@@ -49,7 +49,7 @@ export function ReadinessRow({ profile }: { profile: Profile }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const readiness = useReadiness(profile);
   const { label, icon, color } = useReadinessSummary(readiness, profile.alertRadiusKm);
-  useAnnouncement(label);
+  useAnnouncement(label, { onlyOnChange: true });
 
   function closeSheet(): void {
     sounds.stop('realAlert');

@@ -27,7 +27,7 @@ export function TravelFigures({ scene }: { scene: Coordinates }): ReactElement {
   const fixAgeMs = now - fix.timestamp;
   return (
     <View className="gap-1">
-      <View className="flex-row flex-wrap gap-x-3">
+      <View className="flex-row flex-wrap gap-x-4">
         <KeyFigure label={t('request.straightLine')} value={formatDistance(distanceM)} />
         {/* Only a test alarm comes from further away, and nobody walks to that. */}
         {distanceM <= ACCEPT_MAX_DISTANCE_M ? (

@@ -9,7 +9,7 @@ interface ChoiceSheetProps<Value> {
   isOpen: boolean;
   onClose: () => void;
   title: string;
-  options: { value: Value; label: string; icon?: LucideIcon }[];
+  options: { value: Value; label: string; labelLanguage?: string; icon?: LucideIcon }[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
 }

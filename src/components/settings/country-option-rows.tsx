@@ -11,6 +11,7 @@ import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRuntime } from '@/hooks/use-runtime';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 
 export interface SelectionProps {
   isSelected: boolean;
@@ -30,8 +31,14 @@ export function CountryOptionRow({
   isSaving,
   ...row
 }: CountryOptionRowProps): ReactElement {
-  const number = <Text color="muted">{getAmbulanceNumber(country)}</Text>;
-  return <RadioRow trailing={isSaving ? <Spinner /> : number} {...row} />;
+  const { isNarrow } = useWindowLayout();
+  const number = getAmbulanceNumber(country);
+  const spinner = isSaving ? <Spinner /> : null;
+  if (isNarrow) {
+    const description = `${number}\n${row.description ?? ''}`.trim();
+    return <RadioRow {...row} description={description} trailing={spinner} />;
+  }
+  return <RadioRow {...row} trailing={spinner ?? <Text color="muted">{number}</Text>} />;
 }
 
 export function AutomaticOptionRow(selection: SelectionProps): ReactElement {

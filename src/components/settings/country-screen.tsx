@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { PinnedContent } from '@/components/ui/font-scale-limit';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { StateView } from '@/components/ui/state-view';
@@ -61,18 +62,23 @@ export function CountryScreen(): ReactElement {
   return (
     <Screen title={t('settings.country.title')} onBack={navigateBack} layout="fill">
       <View className="w-full max-w-column gap-3 self-center px-4 pb-2">
-        <TextField
-          label={t('settings.country.search')}
-          value={query}
-          onChangeText={setQuery}
-          autoComplete="off"
-          autoCorrect={false}
-          clearButtonMode="while-editing"
-          enterKeyHint="search"
-        />
-        {save.isError ? (
-          <Notice title={t('settings.country.saveFailed')} message={describeError(t, save.error)} />
-        ) : null}
+        <PinnedContent>
+          <TextField
+            label={t('settings.country.search')}
+            value={query}
+            onChangeText={setQuery}
+            autoComplete="off"
+            autoCorrect={false}
+            clearButtonMode="while-editing"
+            enterKeyHint="search"
+          />
+          {save.isError ? (
+            <Notice
+              title={t('settings.country.saveFailed')}
+              message={describeError(t, save.error)}
+            />
+          ) : null}
+        </PinnedContent>
       </View>
       {/* Remounting scrolls each new result list to its best match. */}
       <VirtualList

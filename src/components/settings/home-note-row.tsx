@@ -32,6 +32,7 @@ export function HomeNoteRow(): ReactElement {
       icon={DoorOpen}
       label={t('settings.homeNote.title')}
       description={savedNote === '' ? t('settings.homeNote.empty') : savedNote}
+      maxDescriptionLines={2}
       Field={HomeNoteField}
       schema={noteSchema}
       savedText={savedNote}

@@ -22,7 +22,11 @@ export function LanguageSheet(sheet: LanguageSheetProps): ReactElement {
       title={t('settings.language.label')}
       options={[
         { value: 'system', label: t('settings.language.system') },
-        ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
+        ...LANGUAGES.map((value) => ({
+          value,
+          label: LANGUAGE_NAMES[value],
+          labelLanguage: value,
+        })),
       ]}
       selectedValue={selectedLanguage}
       onSelect={(language) => preferences.updatePreferences({ language })}

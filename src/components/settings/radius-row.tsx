@@ -1,5 +1,4 @@
 import { ALERT_RADIUS_KM } from '@nearhand/domain/limits';
-import type { LucideIcon } from 'lucide-react-native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Radar from 'lucide-react-native/icons/radar';
@@ -7,36 +6,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormatters } from '@/hooks/use-formatters';
 import { describeError } from '@/lib/i18n/describe-error';
 
 import { RowNotice } from './row-notice';
 import { useAlertRadius } from './use-alert-radius';
-
-interface StepButtonProps {
-  icon: LucideIcon;
-  label: string;
-  isDisabled: boolean;
-  onPress: () => void;
-}
-
-function StepButton({ icon, label, isDisabled, onPress }: StepButtonProps): ReactElement {
-  return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={onPress}
-      className="h-12 w-16 items-center justify-center rounded-xl bg-subtle"
-    >
-      <Icon as={icon} color={isDisabled ? 'control' : 'content'} />
-    </Touchable>
-  );
-}
 
 export function RadiusRow({ savedRadiusKm }: { savedRadiusKm: number }): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +31,8 @@ export function RadiusRow({ savedRadiusKm }: { savedRadiusKm: number }): ReactEl
         description={t('settings.radius.description')}
       />
       <View className="flex-row items-center gap-3 px-3 pb-3">
-        <StepButton
+        <IconButton
+          variant="filled"
           icon={Minus}
           label={t('settings.radius.decrease')}
           isDisabled={radiusKm <= ALERT_RADIUS_KM.min}
@@ -62,7 +41,8 @@ export function RadiusRow({ savedRadiusKm }: { savedRadiusKm: number }): ReactEl
         <Text variant="figure" align="center" aria-live="polite" className="flex-1">
           {radiusText}
         </Text>
-        <StepButton
+        <IconButton
+          variant="filled"
           icon={Plus}
           label={t('settings.radius.increase')}
           isDisabled={radiusKm >= ALERT_RADIUS_KM.max}

@@ -36,6 +36,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement
     <SafeAreaProvider initialMetrics={initialWindowMetrics ?? EMPTY_METRICS}>
       <Screen banner={isTest ? <TestBanner /> : null} footer={footer}>
         <StateView
+          headingLevel={1}
           icon={TriangleAlert}
           tone="warning"
           title={t('home.crash.title')}

@@ -5,7 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -18,6 +18,12 @@ export const TABS = [
   { name: 'settings', labelKey: 'common.tabs.settings', icon: Settings },
 ] as const;
 
+/** VoiceOver ignores `tablist`, and says "tab, 1 of 4" only inside a `tabbar`. */
+const TAB_LIST_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const selectedName = state.routes[state.index]?.name;
@@ -27,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       className="border-t border-outline bg-card"
       style={{ paddingBottom: insets.bottom }}
     >
-      <View role="tablist" className="w-full max-w-column flex-row self-center">
+      <View {...TAB_LIST_PROPS} className="w-full max-w-column flex-row self-center">
         {TABS.map(({ name, labelKey, icon }) => {
           const isSelected = name === selectedName;
           const color = isSelected ? 'content' : 'muted';
@@ -39,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={t(labelKey)}
               onPress={() => navigation.navigate(name)}
-              className="flex-auto items-center rounded-xl pb-1 pt-1.5 web:-outline-offset-2"
+              className="shrink grow items-center rounded-xl pb-1 pt-1.5 web:-outline-offset-2"
             >
               <View className={`rounded-full px-4 py-1 ${isSelected ? 'bg-subtle' : 'bg-card'}`}>
                 <Icon as={icon} color={color} size={22} />
@@ -50,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 weight="semibold"
                 color={color}
                 align="center"
-                className="text-[12px] leading-[18px]"
+                size={12}
               >
                 {t(labelKey)}
               </Text>

@@ -6,13 +6,15 @@ import { Platform, type TextInputKeyPressEvent, View } from 'react-native';
 import OtpInput from 'react-native-otp-textinput';
 
 import { FieldError } from '@/components/ui/field-error';
-import { MAX_FONT_SCALE, Text, useFont } from '@/components/ui/text';
+import { useScalableFontSize } from '@/components/ui/font-scale-limit';
+import { Text, useFont } from '@/components/ui/text';
 import type { TextForm } from '@/hooks/use-text-form';
 import { useTheme } from '@/hooks/use-theme';
 import { describeFieldError } from '@/lib/i18n/describe-error';
 
 import { applyCellText } from './apply-cell-text';
 
+const CELL_FONT_SIZE = 24;
 const CELL_STYLE = {
   flex: 1,
   minWidth: 0,
@@ -23,7 +25,6 @@ const CELL_STYLE = {
   borderWidth: 1,
   borderBottomWidth: 1,
   borderRadius: 12,
-  fontSize: 24,
   fontWeight: 'normal',
 } as const;
 
@@ -37,6 +38,7 @@ export function CodeField({ form }: { form: TextForm }): ReactElement {
   const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
   const font = useFont('semibold');
+  const { fontSize, maxFontSizeMultiplier } = useScalableFontSize(CELL_FONT_SIZE);
   const errorId = useId();
   const inputRef = useRef<OtpInput>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -44,7 +46,13 @@ export function CodeField({ form }: { form: TextForm }): ReactElement {
   const code = field.value;
   const errorMessage = describeFieldError(t, fieldState.error);
   const borderColor = errorMessage ? colors.warningContent : colors.control;
-  const cellStyle = { ...CELL_STYLE, ...font, color: colors.content, backgroundColor: colors.card };
+  const cellStyle = {
+    ...CELL_STYLE,
+    ...font,
+    fontSize,
+    color: colors.content,
+    backgroundColor: colors.card,
+  };
 
   function getFocusedIndex(): number {
     const index = inputRef.current?.inputs.findIndex((cell) => cell.isFocused()) ?? -1;
@@ -89,7 +97,7 @@ export function CodeField({ form }: { form: TextForm }): ReactElement {
           aria-label={t('signIn.code.cellLabel')}
           aria-invalid={errorMessage !== undefined}
           aria-describedby={errorMessage ? errorId : undefined}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           tintColor={isFocused ? colors.content : borderColor}
           offTintColor={borderColor}
           selectionColor={colors.control}

@@ -4,8 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Picture } from '@/components/illustrations/picture';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
-
-const MAX_COMPACT_WINDOW_HEIGHT = 700;
+import { useWindowLayout } from '@/hooks/use-window-layout';
 
 export interface Slide {
   scene: ReactElement;
@@ -25,24 +24,24 @@ export function SlideContent({
   isSceneOptional,
 }: Slide): ReactElement {
   const { width, height } = useWindowDimensions();
-  const isCompact = height <= MAX_COMPACT_WINDOW_HEIGHT;
+  const { isShort } = useWindowLayout();
   useAnnouncement(`${title}. ${text}`);
 
   // The picture takes the height that the text leaves, within limits.
   return (
     <View
-      className={`w-full max-w-column grow self-center px-4 pb-2 ${isCompact ? 'gap-3' : 'gap-5'}`}
+      className={`w-full max-w-column grow self-center px-4 pb-2 ${isShort ? 'gap-3' : 'gap-5'}`}
     >
-      {isCompact && isSceneOptional ? null : (
+      {isShort && isSceneOptional ? null : (
         <View className="min-h-32 grow" style={{ maxHeight: Math.min(0.85 * width, 0.4 * height) }}>
           <Picture>{scene}</Picture>
         </View>
       )}
-      <View aria-live="polite" className={isCompact ? 'gap-1' : 'gap-2'}>
-        <Text variant={isCompact ? 'title' : 'hero'} align="center" headingLevel={2}>
+      <View aria-live="polite" className={isShort ? 'gap-1' : 'gap-2'}>
+        <Text variant={isShort ? 'title' : 'hero'} align="center" headingLevel={2}>
           {title}
         </Text>
-        <Text variant={isCompact ? 'body' : 'lead'} color="muted" align="center">
+        <Text variant={isShort ? 'body' : 'lead'} color="muted" align="center">
           {text}
         </Text>
       </View>

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen, type ScreenProps } from '@/components/ui/screen';
-import { Touchable } from '@/components/ui/touchable';
+import { useOverflowDivider } from '@/components/ui/use-overflow-divider';
 
 import { type Slide, SlideContent } from './slide-content';
 import { StepDots } from './step-dots';
@@ -33,6 +33,7 @@ export function SlideScreen({
 }: SlideScreenProps): ReactElement {
   const { t } = useTranslation();
   const scrollView = useRef<ScrollView>(null);
+  const dividerProps = useOverflowDivider();
   const [index, setIndex] = useState(0);
   const lastIndex = slides.length - 1;
   const slide = slides[index];
@@ -51,13 +52,13 @@ export function SlideScreen({
       <StepDots index={index} count={slides.length} />
       <View className="flex-row gap-2">
         {index > 0 ? (
-          <Touchable
-            aria-label={t('instructions.slides.previous')}
+          <IconButton
+            icon={ChevronLeft}
+            label={t('instructions.slides.previous')}
+            variant="filled"
+            isDirectional
             onPress={() => changeStep(-1)}
-            className="w-14 items-center justify-center rounded-xl bg-subtle"
-          >
-            <Icon as={ChevronLeft} isDirectional />
-          </Touchable>
+          />
         ) : null}
         <Button
           size="large"
@@ -73,7 +74,12 @@ export function SlideScreen({
     <Screen layout="fill" footer={footer} {...screen}>
       {/* Otherwise iOS takes a swipe to the previous step for its own back gesture. */}
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
-      <ScrollView ref={scrollView} tabIndex={0} contentContainerStyle={{ flexGrow: 1 }}>
+      <ScrollView
+        ref={scrollView}
+        tabIndex={0}
+        contentContainerStyle={{ flexGrow: 1 }}
+        {...dividerProps}
+      >
         <SwipeArea onSwipe={changeStep}>{slide ? <SlideContent {...slide} /> : null}</SwipeArea>
       </ScrollView>
     </Screen>

@@ -33,6 +33,7 @@ export function ModeQuestion(): ReactElement {
   return (
     <Screen banner={<TestBanner />} footer={footer}>
       <StateView
+        headingLevel={1}
         icon={FlaskConical}
         tone="test"
         title={t('home.modeQuestion.title')}

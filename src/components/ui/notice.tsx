@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -28,14 +29,15 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { background, content } = TONES[tone];
+  const { isNarrow } = useWindowLayout();
   useAnnouncement([title, message].filter(Boolean).join('. '));
   return (
     <View
-      className="flex-row gap-3 rounded-xl p-3"
+      className={`rounded-xl p-3 ${isNarrow ? 'gap-1' : 'flex-row gap-3'}`}
       style={{ backgroundColor: useTheme().colors[background] }}
     >
       <Icon as={icon} color={content} size={title ? 22 : 20} />
-      <View className="flex-1">
+      <View className="shrink grow">
         <View role="alert" aria-live="polite">
           {title ? (
             <Text variant="label" color={content}>

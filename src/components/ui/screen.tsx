@@ -2,11 +2,14 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PinnedContent } from './font-scale-limit';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import { ScreenContainer } from './screen-container';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { useOverflowDivider } from './use-overflow-divider';
 
-/** Room below a focused field for its error message. */
-export const FOCUSED_FIELD_MARGIN = 64;
+/** Room below a focused field for its error message or its button. */
+export const FOCUSED_FIELD_MARGIN = 96;
 
 export interface ScreenProps extends ScreenHeaderProps {
   /** Spans the full width, above the header. */
@@ -30,17 +33,16 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const dividerProps = useOverflowDivider();
   const paddingBottom = isAboveTabBar ? 0 : insets.bottom;
   const paddingHorizontal = Math.max(insets.left, insets.right);
 
   return (
-    <View
-      role="main"
-      className="flex-1 bg-page"
-      style={{ paddingTop: insets.top, paddingBottom, paddingHorizontal }}
-    >
-      {banner}
-      {header.title || header.onBack || header.headerAction ? <ScreenHeader {...header} /> : null}
+    <ScreenContainer style={{ paddingTop: insets.top, paddingBottom, paddingHorizontal }}>
+      <PinnedContent>
+        {banner}
+        {header.title || header.onBack || header.headerAction ? <ScreenHeader {...header} /> : null}
+      </PinnedContent>
       {layout === 'scroll' ? (
         <KeyboardAwareScrollView
           // Focusable, so that a keyboard can scroll a screen that holds only text.
@@ -48,6 +50,7 @@ export function Screen({
           bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1 }}
+          {...(footer ? dividerProps : null)}
         >
           <View className="w-full max-w-column grow gap-3 self-center px-4 pb-4 pt-1">
             {children}
@@ -62,10 +65,10 @@ export function Screen({
             className="w-full max-w-column gap-2 self-center bg-page px-4 py-3"
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            {footer}
+            <PinnedContent>{footer}</PinnedContent>
           </View>
         </KeyboardStickyView>
       ) : null}
-    </View>
+    </ScreenContainer>
   );
 }

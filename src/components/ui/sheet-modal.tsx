@@ -27,16 +27,19 @@ export function SheetModal({
   onClose,
   children,
 }: SheetModalProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, direction } = useTheme();
   return (
     <Modal
       isOpen
       onClose={onClose}
       // Only a native modal hides the screen behind it from TalkBack and VoiceOver.
       useRNModal
-      style={{ flex: 1, justifyContent: 'flex-end', paddingTop: topOffset }}
+      // iOS refuses to present the next sheet, or the composer, while a modal is fading out.
+      animationPreset="none"
+      style={{ flex: 1, justifyContent: 'flex-end', paddingTop: topOffset, direction }}
     >
       <Modal.Backdrop
+        aria-hidden
         tabIndex={-1}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />

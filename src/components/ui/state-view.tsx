@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { describeError } from '@/lib/i18n/describe-error';
 
 import { Button } from './button';
@@ -16,17 +18,27 @@ interface StateViewProps {
   icon: LucideIcon;
   tone?: Tone;
   title: string;
+  /** 1 on a screen that has no other title. */
+  headingLevel?: 1 | 2;
   message: string;
   action?: { label: string; onPress: () => void };
 }
 
 /** Stands in for content that is empty, ended or unavailable. */
-export function StateView({ icon, tone, title, message, action }: StateViewProps): ReactElement {
+export function StateView({
+  icon,
+  tone,
+  title,
+  headingLevel = 2,
+  message,
+  action,
+}: StateViewProps): ReactElement {
+  const { isNarrow } = useWindowLayout();
   return (
-    <View className="grow items-center justify-center gap-4 px-4 py-6">
-      <IconCircle icon={icon} tone={tone} size={88} />
-      <View aria-live="polite" className="max-w-96 gap-2">
-        <Text variant="title" align="center" headingLevel={2}>
+    <View className={`grow items-center justify-center gap-4 ${isNarrow ? 'py-2' : 'px-4 py-6'}`}>
+      <IconCircle icon={icon} tone={tone} size={isNarrow ? 56 : 88} />
+      <View aria-live="polite" className="w-full max-w-96 gap-2">
+        <Text variant="title" align="center" headingLevel={headingLevel}>
           {title}
         </Text>
         <Text color="muted" align="center">
@@ -56,6 +68,7 @@ interface FailureViewProps {
 
 export function FailureView({ title, error, onRetry }: FailureViewProps): ReactElement {
   const { t } = useTranslation();
+  useAnnouncement(title);
   return (
     <StateView
       icon={CloudOff}

@@ -5,13 +5,16 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { useTheme } from '@/hooks/use-theme';
 
 import { FieldError } from './field-error';
-import { MAX_FONT_SCALE, Text, useFont } from './text';
+import { useScalableFontSize } from './font-scale-limit';
+import { Text, useFont } from './text';
+
+const INPUT_FONT_SIZE = 18;
 
 const inputStyle = tva({
-  base: 'min-h-14 min-w-[54%] flex-1 rounded-xl border border-control bg-card px-4 py-3 text-[1.125rem] text-content focus:border-primary web:outline-primary web:focus:outline web:focus:outline-1',
+  base: 'min-h-14 min-w-[54%] flex-1 rounded-xl border border-control bg-card px-4 py-3 text-content focus:border-primary web:outline-primary web:focus:outline web:focus:outline-1',
   variants: {
     isInvalid: { true: 'border-warningContent' },
-    isMultiline: { true: 'min-h-28' },
+    isMultiline: { true: 'min-h-28 web:[field-sizing:content]' },
   },
 });
 
@@ -36,6 +39,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, colorScheme, direction } = useTheme();
   const font = useFont('regular');
+  const { fontSize, maxFontSizeMultiplier } = useScalableFontSize(INPUT_FONT_SIZE);
   const descriptionId = useId();
   const isInvalid = errorMessage !== undefined;
   const writingDirection = isLeftToRight ? 'ltr' : direction;
@@ -49,13 +53,17 @@ export function TextField({
           aria-invalid={isInvalid}
           aria-describedby={isInvalid || hint ? descriptionId : undefined}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           placeholderTextColor={colors.muted}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           className={inputStyle({ isInvalid, isMultiline: props.multiline })}
           style={[
             font,
-            { writingDirection, textAlign: writingDirection === 'rtl' ? 'right' : 'left' },
+            {
+              fontSize,
+              writingDirection,
+              textAlign: writingDirection === 'rtl' ? 'right' : 'left',
+            },
           ]}
           {...props}
         />

@@ -5,51 +5,43 @@ import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 
 import { useTheme } from '@/hooks/use-theme';
 import type { ColorToken } from '@/lib/theme/colors';
 
+import { useScalableFontSize } from './font-scale-limit';
+
 const FONTS = {
   regular: { fontFamily: 'Inter_400Regular', fontWeight: '400' },
   semibold: { fontFamily: 'Inter_600SemiBold', fontWeight: '600' },
   bold: { fontFamily: 'Inter_700Bold', fontWeight: '700' },
 } as const;
 
-const DEFAULT_WEIGHTS = {
-  hero: 'bold',
-  title: 'bold',
-  figure: 'bold',
-  heading: 'semibold',
-  lead: 'regular',
-  body: 'regular',
-  label: 'semibold',
-  caption: 'regular',
+const VARIANTS = {
+  hero: { size: 30, lineHeightRatio: 36 / 30, weight: 'bold' },
+  title: { size: 24, lineHeightRatio: 32 / 24, weight: 'bold' },
+  figure: { size: 24, lineHeightRatio: 30 / 24, weight: 'bold' },
+  heading: { size: 18, lineHeightRatio: 24 / 18, weight: 'semibold' },
+  lead: { size: 18, lineHeightRatio: 28 / 18, weight: 'regular' },
+  body: { size: 16, lineHeightRatio: 24 / 16, weight: 'regular' },
+  label: { size: 16, lineHeightRatio: 24 / 16, weight: 'semibold' },
+  caption: { size: 14, lineHeightRatio: 20 / 14, weight: 'regular' },
 } as const;
 
 const textStyle = tva({
   base: 'shrink web:[overflow-wrap:anywhere]',
-  variants: {
-    variant: {
-      hero: 'text-3xl',
-      title: 'text-2xl',
-      figure: 'text-2xl',
-      heading: 'text-lg leading-6',
-      lead: 'text-lg',
-      body: 'text-base',
-      label: 'text-base',
-      caption: 'text-sm',
-    },
-  },
+  variants: { isCentered: { true: 'web:[text-wrap:balance]', false: 'web:[text-wrap:pretty]' } },
 });
-
-/** WCAG asks for 200%. Above that, iOS's largest sizes push the call controls off the screen. */
-export const MAX_FONT_SCALE = 2;
 
 type Alignment = 'start' | 'center' | 'end';
 
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof DEFAULT_WEIGHTS;
+  variant?: keyof typeof VARIANTS;
+  /** Replaces the variant's font size. */
+  size?: number;
   weight?: keyof typeof FONTS;
   color?: ColorToken;
   align?: Alignment;
   /** Marks the text as a heading for screen readers. */
   headingLevel?: 1 | 2 | 3;
+  /** Selects the screen reader's voice for text that is not in the language on screen. */
+  language?: string;
 }
 
 /** Each Inter weight is its own family; a `fontWeight` on top of it would be synthesised. */
@@ -57,7 +49,9 @@ export function useFont(
   weight: keyof typeof FONTS,
 ): { fontFamily: string } | { fontWeight: '400' | '600' | '700' } {
   const { fontFamily, fontWeight } = FONTS[weight];
-  return useTheme().areFontsLoaded ? { fontFamily } : { fontWeight };
+  const { areFontsLoaded, direction } = useTheme();
+  // Inter has no Arabic letters, and the fallback for a missing letter is never bold.
+  return areFontsLoaded && direction === 'ltr' ? { fontFamily } : { fontWeight };
 }
 
 function useTextAlign(align: Alignment): 'left' | 'center' | 'right' {
@@ -69,10 +63,12 @@ function useTextAlign(align: Alignment): 'left' | 'center' | 'right' {
 
 export function Text({
   variant = 'body',
-  weight = DEFAULT_WEIGHTS[variant],
+  size = VARIANTS[variant].size,
+  weight = VARIANTS[variant].weight,
   color = 'content',
   align = 'start',
   headingLevel,
+  language,
   className,
   style,
   ...props
@@ -80,18 +76,31 @@ export function Text({
   const { colors } = useTheme();
   const font = useFont(weight);
   const textAlign = useTextAlign(align);
+  const { fontSize, maxFontSizeMultiplier } = useScalableFontSize(size, props.allowFontScaling);
+  const lineHeight = Math.round(fontSize * VARIANTS[variant].lineHeightRatio);
+  const isCentered = align === 'center';
+  const platformProps = Platform.select<object>({
+    // React Native maps `aria-live` for a View, but not for a Text.
+    android: { accessibilityLiveRegion: props['aria-live'] },
+    ios: { accessibilityLanguage: language },
+    web: { lang: language },
+  });
   return (
     <NativeText
       role={headingLevel === undefined ? undefined : 'heading'}
       aria-level={headingLevel}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={textStyle({ variant, class: className })}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      // Both avoid a single word on the last line.
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={isCentered ? 'balanced' : 'highQuality'}
+      className={textStyle({ isCentered, class: className })}
       style={[
         font,
-        { color: colors[color], textAlign },
+        { color: colors[color], fontSize, lineHeight, textAlign },
         variant === 'figure' ? { fontVariant: ['tabular-nums'] } : null,
         style,
       ]}
+      {...platformProps}
       {...props}
     />
   );

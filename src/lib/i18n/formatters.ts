@@ -17,14 +17,17 @@ export interface Formatters {
 }
 
 export function createFormatters(t: TFunction, languageTag: string): Formatters {
-  const numberFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 1 });
-  const dateFormat = new Intl.DateTimeFormat(languageTag, {
+  const language = matchLanguage([languageTag]);
+  const isRightToLeft = getTextDirection(language) === 'rtl';
+  // Many Arabic regions default to other digits than those of phone numbers and coordinates.
+  const locale = language === 'ar' ? 'ar-u-nu-latn' : languageTag;
+  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  const dateFormat = new Intl.DateTimeFormat(locale, {
     day: 'numeric',
     month: 'short',
     year: 'numeric',
   });
-  const timeFormat = new Intl.DateTimeFormat(languageTag, { hour: 'numeric', minute: '2-digit' });
-  const isRightToLeft = getTextDirection(matchLanguage([languageTag])) === 'rtl';
+  const timeFormat = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' });
 
   return {
     formatDistance(distanceM) {

@@ -1,0 +1,18 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PinnedContent } from '@/components/ui/font-scale-limit';
+
+import { Wordmark } from './wordmark';
+
+/** The wordmark as a screen's heading, with `children` at the trailing edge. */
+export function BrandHeader({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View className="w-full max-w-column flex-row items-center gap-2 self-center px-4 py-1">
+      <View accessible role="heading" aria-level={1} className="min-w-8 flex-1">
+        <Wordmark />
+      </View>
+      <PinnedContent>{children}</PinnedContent>
+    </View>
+  );
+}

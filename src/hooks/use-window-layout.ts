@@ -1,0 +1,26 @@
+import { useWindowDimensions } from 'react-native';
+
+import { useTheme } from './use-theme';
+
+const NARROW_WIDTH = 240;
+const SHORT_HEIGHT = 740;
+const LANDSCAPE_PHONE_HEIGHT = 500;
+
+interface WindowLayout {
+  /** At this text size a long word needs a whole line, so nothing decorative may stand beside it. */
+  isNarrow: boolean;
+  /** At this text size there is no height to spare for decoration. */
+  isShort: boolean;
+  /** Two areas fit side by side, but not one above the other. */
+  isLandscapePhone: boolean;
+}
+
+export function useWindowLayout(): WindowLayout {
+  const { width, height } = useWindowDimensions();
+  const { fontScale } = useTheme();
+  return {
+    isNarrow: width / fontScale < NARROW_WIDTH,
+    isShort: height / fontScale < SHORT_HEIGHT,
+    isLandscapePhone: height < LANDSCAPE_PHONE_HEIGHT && width > LANDSCAPE_PHONE_HEIGHT,
+  };
+}
