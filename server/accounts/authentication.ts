@@ -1,5 +1,6 @@
 import { DAY_MS } from '@nearhand/domain/duration';
 import { SESSION_TTL_MS } from '@nearhand/domain/limits';
+import DataLoader from 'dataloader';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
@@ -10,6 +11,10 @@ import { sessions } from './tables';
 
 /** `lastUsedAt` is written at most this often, so that a request normally costs one read. */
 const SESSION_RENEWAL_INTERVAL_MS = DAY_MS;
+/** How long a stream's session lookup waits for others to share its query. */
+const STREAM_BATCH_WINDOW_MS = 20;
+
+type StoredSession = typeof sessions.$inferSelect;
 
 export interface SessionIdentity {
   id: string;
@@ -24,14 +29,31 @@ declare module 'fastify' {
 }
 
 export function registerAuthentication(app: App, { database, clock }: Context): void {
-  const sessionQuery = database
-    .select({ id: sessions.id, userId: sessions.userId, lastUsedAt: sessions.lastUsedAt })
+  const sessionsQuery = database
+    .select()
     .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session');
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`)
+    .prepare('find_sessions');
 
-  async function authenticateToken(token: string): Promise<SessionIdentity> {
-    const [session] = await sessionQuery.execute({ tokenHash: hashText(token) });
+  /** In the order of `tokens`. */
+  async function findSessions(tokens: readonly string[]): Promise<(StoredSession | undefined)[]> {
+    const tokenHashes = tokens.map(hashText);
+    const rows = await sessionsQuery.execute({ tokenHashes });
+    const sessionsByHash = new Map(rows.map((session) => [session.tokenHash, session]));
+    return tokenHashes.map((tokenHash) => sessionsByHash.get(tokenHash));
+  }
+
+  // After a restart all streams return at once. With a query each, they would fill the pool's
+  // queue ahead of a new alert.
+  const streamSessionLoader = new DataLoader(findSessions, {
+    cache: false,
+    batchScheduleFn: (runBatch) => setTimeout(runBatch, STREAM_BATCH_WINDOW_MS),
+  });
+
+  async function authenticateToken(token: string, isStream = false): Promise<SessionIdentity> {
+    const session = isStream
+      ? await streamSessionLoader.load(token)
+      : (await findSessions([token]))[0];
     if (session === undefined) throw new ApiError('unauthorized');
     const idleMs = clock.now() - session.lastUsedAt.getTime();
     if (idleMs >= SESSION_TTL_MS) throw new ApiError('unauthorized');
@@ -48,6 +70,6 @@ export function registerAuthentication(app: App, { database, clock }: Context): 
     if (isPublic) return;
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
     if (token === undefined) throw new ApiError('unauthorized');
-    request.session = await authenticateToken(token);
+    request.session = await authenticateToken(token, request.routeOptions.config.isStream);
   });
 }

@@ -11,6 +11,13 @@ const STREAM_RESPONSE = {
   content: { 'text/event-stream': { schema: z.string() } },
 };
 
+const STREAM_HEADERS = {
+  'content-type': 'text/event-stream; charset=utf-8',
+  connection: 'close',
+  // Stops nginx from buffering the events.
+  'x-accel-buffering': 'no',
+};
+
 export function registerAlertStreamRoute(app: App, hub: StreamHub): void {
   app.get(
     '/alerts',
@@ -26,17 +33,11 @@ export function registerAlertStreamRoute(app: App, hub: StreamHub): void {
           message: 'The stream cannot be a pipelined request',
         });
       }
-      reply.hijack();
+      reply.headers(STREAM_HEADERS).hijack();
       // Without chunked encoding the body ends with the connection, so one buffer can be written
       // to every socket as it is.
       reply.raw.removeHeader('transfer-encoding');
-      reply.raw.writeHead(200, {
-        ...(reply.getHeaders() as OutgoingHttpHeaders),
-        'content-type': 'text/event-stream; charset=utf-8',
-        connection: 'close',
-        // Stops nginx from buffering the events.
-        'x-accel-buffering': 'no',
-      });
+      reply.raw.writeHead(200, reply.getHeaders() as OutgoingHttpHeaders);
       reply.raw.flushHeaders();
       // Lets the response and Fastify's objects be collected while the stream stays open.
       reply.raw.detachSocket(socket);

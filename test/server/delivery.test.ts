@@ -1,6 +1,6 @@
 import { INCIDENT_TTL_MS, UPLOAD_MAX_DELAY_MS } from '@nearhand/domain/limits';
 
-import { buildUpload } from './helpers/api-client';
+import { buildUpload, sendRequest } from './helpers/api-client';
 import { waitForEmptyJobQueues } from './helpers/database-state';
 import { useSharedServer } from './helpers/lifecycle';
 import { openStream } from './helpers/streams';
@@ -151,5 +151,33 @@ describe('an upload that arrives after its cancel', () => {
     await reporter.cancelAlert(upload.id);
     server.clock.advance(UPLOAD_MAX_DELAY_MS);
     expect((await reporter.request('POST', '/incidents', upload)).status).toBe(201);
+  });
+});
+
+describe('streams that open together', () => {
+  it('each belong to their own user', async () => {
+    const owner = await createUser(server);
+    await owner.request('PATCH', '/me', { testNumber: TEST_NUMBER });
+    const users = await createUsers(server, 20);
+    const members = users.filter((_, index) => index % 2 === 0);
+    for (const member of members) await member.joinGroup(owner);
+    const incidentId = await owner.raiseAlert({ isTest: true });
+
+    const streams = await Promise.all(users.map((user) => openStream(user)));
+
+    expect(streams.map(({ events }) => events[0])).toMatchObject(
+      users.map((user) => ({ alerts: members.includes(user) ? [{ incidentId }] : [] })),
+    );
+  });
+
+  it('are refused only for their own unknown token', async () => {
+    const user = await createUser(server);
+
+    const [refusal, stream] = await Promise.all([
+      sendRequest(server.url, 'GET', '/alerts', { token: 'unknown-token' }),
+      openStream(user),
+    ]);
+
+    expect([refusal.status, stream.response.statusCode]).toEqual([401, 200]);
   });
 });
