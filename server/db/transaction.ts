@@ -2,9 +2,13 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import type { PoolClient } from 'pg';
 
 import type { Context } from '../context';
-import { ConnectionError, isDatabaseUnavailable, isDeadlock } from './database';
+import { memoize } from '../lib/memoize';
+import { ConnectionError, type Database, isDatabaseUnavailable, isDeadlock } from './database';
 
 const MAX_ATTEMPTS = 3;
+
+/** One per connection, so that prepared queries outlast a transaction. */
+const getClientDatabase = memoize((client: PoolClient): Database => drizzle(client));
 
 /** A context whose `database` is an open transaction on `client`. */
 export interface Transaction extends Context {
@@ -22,9 +26,8 @@ export async function runTransaction<Result>(
     });
     let shouldDiscardClient = false;
     try {
-      return await drizzle(client).transaction((database) =>
-        callback({ ...context, database, client }),
-      );
+      const database = getClientDatabase(client);
+      return await database.transaction(() => callback({ ...context, database, client }));
     } catch (error) {
       // After a timeout the connection may still be inside the transaction.
       shouldDiscardClient = isDatabaseUnavailable(error);

@@ -33,12 +33,12 @@ export async function listHistory(
   const reported = await database
     .select({ ...ENTRY_COLUMNS, acceptedCount })
     .from(incidents)
-    .where(and(eq(incidents.reporterId, userId), isRetained(now)));
+    .where(and(eq(incidents.reporterId, userId), isRetained(new Date(now))));
   const answered = await database
     .select({ ...ENTRY_COLUMNS, responseStatus: responseRequests.status })
     .from(responseRequests)
     .innerJoin(incidents, eq(incidents.id, responseRequests.incidentId))
-    .where(and(eq(responseRequests.responderId, userId), isRetained(now)));
+    .where(and(eq(responseRequests.responderId, userId), isRetained(new Date(now))));
 
   return [
     ...reported.map((row) => ({ ...row, role: 'reporter' as const, responseStatus: null })),

@@ -1,7 +1,9 @@
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
+import type { Database } from '../db/database';
 import { runTransaction, type Transaction } from '../db/transaction';
+import { memoize } from '../lib/memoize';
 import { startPeriodicTask } from '../lib/timers';
 import { endIncident } from './end-incident';
 import { isIncidentActive } from './status';
@@ -10,16 +12,23 @@ import { type Incident, incidents } from './tables';
 const EXPIRY_INTERVAL_MS = 5000;
 const EXPIRY_BATCH_SIZE = 100;
 
+const prepareLockActiveIncidents = memoize((database: Database) =>
+  database
+    .select()
+    .from(incidents)
+    .where(
+      and(eq(incidents.reporterId, sql.placeholder('reporterId')), eq(incidents.status, 'active')),
+    )
+    .for('no key update')
+    .prepare('lock_active_incidents'),
+);
+
 /** Locks and returns the reporter's active incidents, after recording the end of expired ones. */
 export async function lockActiveIncidents(
   transaction: Transaction,
   reporterId: string,
 ): Promise<Incident[]> {
-  const candidates = await transaction.database
-    .select()
-    .from(incidents)
-    .where(and(eq(incidents.reporterId, reporterId), eq(incidents.status, 'active')))
-    .for('no key update');
+  const candidates = await prepareLockActiveIncidents(transaction.database).execute({ reporterId });
   const activeIncidents: Incident[] = [];
   for (const incident of candidates) {
     if (isIncidentActive(incident, transaction.clock.now())) activeIncidents.push(incident);

@@ -1,22 +1,29 @@
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { Transaction } from '../db/transaction';
 import { ApiError } from '../http/api-error';
+import { memoize } from '../lib/memoize';
 import { type Incident, incidents, type ResponseRequest, responseRequests } from './tables';
 
 /** An incident past `purgeAt` is absent even if the purge has not run yet. */
-export const isRetained = (now: number): SQL => gt(incidents.purgeAt, new Date(now));
+export const isRetained = (now: Date | Placeholder): SQL => gt(incidents.purgeAt, now);
+
+const prepareFindIncident = memoize((database: Database) =>
+  database
+    .select()
+    .from(incidents)
+    .where(and(eq(incidents.id, sql.placeholder('id')), isRetained(sql.placeholder('now'))))
+    .prepare('find_incident'),
+);
 
 export async function findIncident(
   { database, clock }: Context,
   id: string,
 ): Promise<Incident | undefined> {
-  const [incident] = await database
-    .select()
-    .from(incidents)
-    .where(and(eq(incidents.id, id), isRetained(clock.now())));
+  const now = new Date(clock.now());
+  const [incident] = await prepareFindIncident(database).execute({ id, now });
   return incident;
 }
 
@@ -28,7 +35,7 @@ export async function lockIncident(
   const [incident] = await database
     .select()
     .from(incidents)
-    .where(and(eq(incidents.id, id), isRetained(clock.now())))
+    .where(and(eq(incidents.id, id), isRetained(new Date(clock.now()))))
     .for('no key update');
   return incident;
 }

@@ -1,7 +1,9 @@
 import { RATE_LIMITS, UPLOAD_MAX_DELAY_MS } from '@nearhand/domain/limits';
-import { and, desc, eq, gt, notInArray } from 'drizzle-orm';
+import { and, desc, eq, gt, notInArray, sql } from 'drizzle-orm';
 
+import type { Database } from '../db/database';
 import type { Transaction } from '../db/transaction';
+import { memoize } from '../lib/memoize';
 import { incidentTombstones } from './tables';
 
 /** Bounds the table at as many ids per user as they could upload. */
@@ -30,18 +32,26 @@ export async function addTombstone(
     .where(and(isOwn, notInArray(incidentTombstones.incidentId, newestIds)));
 }
 
+const prepareFindTombstone = memoize((database: Database) =>
+  database
+    .select()
+    .from(incidentTombstones)
+    .where(
+      and(
+        eq(incidentTombstones.reporterId, sql.placeholder('reporterId')),
+        eq(incidentTombstones.incidentId, sql.placeholder('incidentId')),
+        gt(incidentTombstones.expiresAt, sql.placeholder('now')),
+      ),
+    )
+    .prepare('find_tombstone'),
+);
+
 export async function hasTombstone(
   { database, clock }: Transaction,
   reporterId: string,
   incidentId: string,
 ): Promise<boolean> {
-  const tombstoneCount = await database.$count(
-    incidentTombstones,
-    and(
-      eq(incidentTombstones.reporterId, reporterId),
-      eq(incidentTombstones.incidentId, incidentId),
-      gt(incidentTombstones.expiresAt, new Date(clock.now())),
-    ),
-  );
-  return tombstoneCount > 0;
+  const now = new Date(clock.now());
+  const rows = await prepareFindTombstone(database).execute({ reporterId, incidentId, now });
+  return rows.length > 0;
 }

@@ -5,9 +5,26 @@ import { type Database, getFirstRow } from '../db/database';
 import type { Transaction } from '../db/transaction';
 import { ApiError } from '../http/api-error';
 import { hashText } from '../lib/hash';
+import { memoize } from '../lib/memoize';
 import { rateLimits } from './tables';
 
 const buildKey = (name: string, subject: string): string => hashText(`${name}:${subject}`);
+
+const prepareCountUse = memoize((database: Database) => {
+  const hasExpired = lte(rateLimits.expiresAt, sql.placeholder('now'));
+  return database
+    .insert(rateLimits)
+    .values({ key: sql.placeholder('key'), count: 1, expiresAt: sql.placeholder('expiresAt') })
+    .onConflictDoUpdate({
+      target: rateLimits.key,
+      set: {
+        count: sql`case when ${hasExpired} then 1 else ${rateLimits.count} + 1 end`,
+        expiresAt: sql`case when ${hasExpired} then excluded.expires_at else ${rateLimits.expiresAt} end`,
+      },
+    })
+    .returning()
+    .prepare('count_rate_limit_use');
+});
 
 /**
  * Counts one use in a fixed window that starts at the first use. The counter is part of
@@ -20,18 +37,12 @@ export async function consumeRateLimit(
 ): Promise<{ isAllowed: boolean; retryAfterMs: number }> {
   const limit = RATE_LIMITS[name];
   const now = clock.now();
-  const hasExpired = lte(rateLimits.expiresAt, new Date(now));
-  const { count, expiresAt } = await database
-    .insert(rateLimits)
-    .values({ key: buildKey(name, subject), count: 1, expiresAt: new Date(now + limit.windowMs) })
-    .onConflictDoUpdate({
-      target: rateLimits.key,
-      set: {
-        count: sql`case when ${hasExpired} then 1 else ${rateLimits.count} + 1 end`,
-        expiresAt: sql`case when ${hasExpired} then excluded.expires_at else ${rateLimits.expiresAt} end`,
-      },
+  const { count, expiresAt } = await prepareCountUse(database)
+    .execute({
+      key: buildKey(name, subject),
+      now: new Date(now),
+      expiresAt: new Date(now + limit.windowMs),
     })
-    .returning()
     .then(getFirstRow);
   return { isAllowed: count <= limit.count, retryAfterMs: expiresAt.getTime() - now };
 }
