@@ -14,5 +14,5 @@ COPY domain domain
 COPY server server
 USER node
 EXPOSE 3000
-# The command of `npm start`, run directly so that the server receives SIGTERM.
-CMD ["node", "--import", "tsx", "server/index.ts"]
+# The command of `npm start`, without npm's own process.
+CMD ["node", "--require", "tsx/cjs", "server/index.ts"]

@@ -48,7 +48,7 @@ function waitForServerUrl(log: Readable): Promise<string> {
   });
 }
 
-/** Runs `npm start` in `directory` until `callback` settles. */
+/** Runs `npm start` in `directory` until `callback` settles, and checks that SIGTERM stops it. */
 async function runServer(
   directory: string,
   settings: Record<string, string>,
@@ -58,12 +58,15 @@ async function runServer(
     cwd: directory,
     env: { ...process.env, NODE_ENV: 'production', HOST: '127.0.0.1', PORT: '0', ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
-    // Its own process group, so that one signal reaches npm, its shell and the server.
+    // Its own process group, so that a failed check leaves no server behind.
     detached: true,
   });
   const closed = once(npmProcess, 'close');
   try {
     await callback(await waitForServerUrl(npmProcess.stdout));
+    npmProcess.kill('SIGTERM');
+    const [exitCode] = await once(npmProcess, 'exit');
+    assert.equal(exitCode, 0, 'npm start must forward SIGTERM to the server');
   } finally {
     if (npmProcess.pid && npmProcess.exitCode === null) process.kill(-npmProcess.pid, 'SIGTERM');
     await closed;

@@ -17,7 +17,7 @@ function spawnScript(args: string[], environment: Environment) {
   const inherited = Object.entries(process.env).filter(([name]) =>
     /^(PG.*|PATH|HOME|USER|TMPDIR)$/.test(name),
   );
-  const child = spawn(process.execPath, ['--import', 'tsx', ...args], {
+  const child = spawn(process.execPath, ['--require', 'tsx/cjs', ...args], {
     cwd: PROJECT_ROOT,
     env: { ...Object.fromEntries(inherited), ...environment },
   });
