@@ -17,7 +17,7 @@ import { INITIAL_CONDITIONS } from './places';
 const RECONNECT_DELAY_MS = 2 * SECOND_MS;
 const MAX_LOG_ENTRIES = 200;
 
-export type LoginStatus = 'loading' | 'signedOut' | 'signingIn' | 'failed' | 'signedIn';
+type LoginStatus = 'loading' | 'signedOut' | 'signingIn' | 'failed' | 'signedIn';
 
 interface PhoneState {
   conditions: PhoneConditions;

@@ -3,7 +3,7 @@ import { expect, type Route } from '@playwright/test';
 import { test as baseTest } from './support/fixtures';
 import { CALLER, SCENE, SCENE_TEXT } from './support/personas';
 import type { Phone } from './support/phone';
-import { openTab, raiseAlert, waitForHome } from './support/steps';
+import { breakTextFields, openTab, raiseAlert, waitForHome } from './support/steps';
 import { EXPORT_API_URL } from './support/web-export';
 
 const test = baseTest.extend<{ caller: Phone }>({
@@ -24,6 +24,11 @@ const FAULTS = {
   fail: (route: Route) => route.abort(),
   hang: () => undefined,
 };
+
+async function callFromOnboarding(phone: Phone) {
+  await expect(phone.getHeading('Help is near at hand')).toBeVisible();
+  await phone.getButton('Call 112').click();
+}
 
 for (const [resourceName, urlPattern] of Object.entries(URL_PATTERNS)) {
   for (const [faultName, applyFault] of Object.entries(FAULTS)) {
@@ -67,7 +72,7 @@ test('a signed-out phone offers the call while the server hangs', async ({ creat
   await phone.page.route(URL_PATTERNS['the server'], FAULTS.hang);
   await phone.page.goto('/');
 
-  await phone.getButton('Call 112').click();
+  await callFromOnboarding(phone);
 
   await expect.poll(() => phone.dialedNumbers).toEqual(['112']);
 });
@@ -75,14 +80,7 @@ test('a signed-out phone offers the call while the server hangs', async ({ creat
 test('a crashed screen offers the call', async ({ caller }) => {
   await caller.page.goto('/');
   await waitForHome(caller);
-  // Makes every screen with a text field throw while it renders.
-  await caller.page.evaluate(() => {
-    const createElement = document.createElement.bind(document);
-    document.createElement = (tagName: string) => {
-      if (tagName === 'input') throw new Error('Injected render error');
-      return createElement(tagName);
-    };
-  });
+  await breakTextFields(caller);
   await openTab(caller, 'Test groups');
   await expect(caller.getHeading('Nearhand ran into a problem')).toBeVisible();
 
@@ -102,7 +100,7 @@ test('the call is on offer when all stored data is corrupt', async ({ caller }) 
   });
   await caller.page.reload();
 
-  await caller.getButton('Call 112').click();
+  await callFromOnboarding(caller);
 
   await expect.poll(() => caller.dialedNumbers).toEqual(['112', '112']);
 });
@@ -117,15 +115,18 @@ test('the call is on offer when storage cannot be read', async ({ caller }) => {
   });
   await caller.page.goto('/');
 
-  await caller.getButton('Call 112').click();
+  await callFromOnboarding(caller);
 
   await expect.poll(() => caller.dialedNumbers).toEqual(['112']);
 });
 
 test.describe('after Home has loaded and the network is lost', () => {
   test.beforeEach(async ({ caller }) => {
+    // A browser downloads the other screens right after it has rendered Home.
+    const screensResponse = caller.page.waitForResponse(/\/screens-\w+\.js$/);
     await caller.page.goto('/');
     await waitForHome(caller);
+    await (await screensResponse).finished();
     await caller.page.context().setOffline(true);
   });
 
