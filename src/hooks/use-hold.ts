@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@nearhand/domain/duration';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { useDeferral } from './use-deferral';
 import { useRuntime } from './use-runtime';
 
 export const HOLD_DURATION_MS = 2 * SECOND_MS;
@@ -27,6 +28,8 @@ export function useHold(onComplete: () => void): Hold {
   // A system overlay can take the touch without a press-out.
   useEffect(() => lifecycle.onChange(stopHold), [lifecycle, stopHold]);
   useEffect(() => stopHold, [stopHold]);
+  // A screen that opens under the finger would end the hold.
+  useDeferral('offers', startedAt !== null);
 
   function completeHold(): void {
     onComplete();

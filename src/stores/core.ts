@@ -6,6 +6,7 @@ import type { Services } from '@/services/services';
 
 import { type ConnectionStore, createConnectionStore } from './connection';
 import { type CountryStore, createCountryStore } from './country';
+import { createDeferral, type Deferral } from './deferral';
 import { createLanguageStore, type LanguageStore } from './language';
 import { createPermissionsStore, type PermissionsStore } from './permissions';
 import { createPositionStore, type PositionStore } from './position';
@@ -19,6 +20,8 @@ export interface Core {
   api: Api;
   connection: ConnectionStore;
   country: CountryStore;
+  /** For the two things that open unasked: the message composer, and an offer's screen. */
+  deferrals: { composer: Deferral; offers: Deferral };
   language: LanguageStore;
   permissions: PermissionsStore;
   position: PositionStore;
@@ -53,12 +56,13 @@ export function createCore(services: Services): Core {
   const api = createApi({ ...services, credentials: tokenCache });
   const session = createSessionStore(services, api, tokenCache);
   const preferences = createPreferencesStore(services, session);
-  const position = createPositionStore(services, session);
   const connection = createConnectionStore(services, { api, session });
+  const position = createPositionStore(services, { connection, session });
   return {
     api,
     connection,
     country: createCountryStore(services, { api, session, position }),
+    deferrals: { composer: createDeferral(), offers: createDeferral() },
     language: createLanguageStore(services, preferences),
     permissions: createPermissionsStore(services),
     position,

@@ -1,5 +1,6 @@
 import { latitudeSchema, longitudeSchema } from '@nearhand/domain/contract/fields';
 import { SECOND_MS } from '@nearhand/domain/duration';
+import { CURRENT_FIX_MAX_AGE_MS } from '@nearhand/domain/limits';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -9,6 +10,7 @@ import type { Fix, FixOutcome } from '@/services/location';
 import { runSafely } from '@/services/logger';
 import type { Services } from '@/services/services';
 
+import type { ConnectionStore } from './connection';
 import { createPersistedStore } from './persisted-store';
 import type { SessionStore } from './session';
 
@@ -39,7 +41,10 @@ export interface PositionStore {
   getFix(maxAgeMs: number): Fix | null;
 }
 
-export function createPositionStore(services: Services, session: SessionStore): PositionStore {
+export function createPositionStore(
+  services: Services,
+  { connection, session }: { connection: ConnectionStore; session: SessionStore },
+): PositionStore {
   const { clock, location, logger } = services;
   const state = createPersistedStore<PositionState>(services, {
     key: 'position',
@@ -57,10 +62,19 @@ export function createPositionStore(services: Services, session: SessionStore): 
     return ageMs >= 0 && ageMs <= maxAgeMs ? fix : null;
   }
 
+  /** A fix can carry satellite time, which agrees with the server's clock but not a wrong device's. */
+  function convertToDeviceTime(timestamp: number): number {
+    const isCurrent = (ageMs: number): boolean => Math.abs(ageMs) <= CURRENT_FIX_MAX_AGE_MS;
+    const now = clock.now();
+    const deviceAgeMs = now - timestamp;
+    const serverAgeMs = connection.getServerTime() - timestamp;
+    const isSatelliteTime = !isCurrent(deviceAgeMs) && (deviceAgeMs < 0 || isCurrent(serverAgeMs));
+    return now - Math.max(0, isSatelliteTime ? serverAgeMs : deviceAgeMs);
+  }
+
   function recordFix(fix: Fix | null): void {
     if (fix === null || !fixSchema.safeParse(fix).success) return;
-    // Satellite time can run ahead of the device's clock.
-    const timestamp = Math.min(fix.timestamp, clock.now());
+    const timestamp = convertToDeviceTime(fix.timestamp);
     const storedFix = getFix(Infinity);
     if (storedFix === null || timestamp >= storedFix.timestamp) {
       state.setState({ fix: { ...fix, timestamp } });

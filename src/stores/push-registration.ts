@@ -28,9 +28,17 @@ export function createPushRegistrationStore(
     }
   }
 
+  const registerSafely = (): unknown => runSafely(logger, 'push_register_failed', registerDevice);
+
   // A snapshot proves that the session is valid and the server is reachable.
   connection.onServerEvent((event) => {
-    if (event.kind === 'snapshot') void runSafely(logger, 'push_register_failed', registerDevice);
+    if (event.kind === 'snapshot') registerSafely();
+  });
+  // The profile that reveals another device's registration can arrive after the snapshot.
+  session.state.subscribe(({ profile }, previous) => {
+    const { endpoint } = state.getState();
+    const wasRegistered = endpoint !== null && previous.profile?.pushEndpoint === endpoint;
+    if (wasRegistered && profile !== null && profile.pushEndpoint !== endpoint) registerSafely();
   });
   return { state };
 }

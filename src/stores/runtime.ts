@@ -25,6 +25,6 @@ export function createRuntime(services: Services): Runtime {
     alert,
     donations: createDonationRecordStore(core),
     mode: createModeStore(core, alert),
-    responder: createResponderStore(core),
+    responder: createResponderStore(core, alert),
   };
 }

@@ -23,7 +23,7 @@ export function SceneActions({ alert: { incident } }: { alert: RunningAlert }): 
           label={t('alert.firstAid')}
           icon={BriefcaseMedical}
           className="shrink grow"
-          onPress={() => router.push('/first-aid')}
+          onPress={() => router.navigate('/first-aid')}
         />
         {incident ? (
           <Button

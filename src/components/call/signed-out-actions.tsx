@@ -17,7 +17,7 @@ export function SignedOutActions(): ReactElement {
   const { isNarrow } = useWindowLayout();
   const instructionsLink = {
     label: t('home.links.instructions'),
-    onPress: () => router.push('/instructions'),
+    onPress: () => router.navigate('/instructions'),
   };
   useFixOnFocus();
   return (

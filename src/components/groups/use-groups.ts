@@ -10,7 +10,7 @@ import type { Membership } from './group-list-items';
 const GROUPS_QUERY_KEY = ['groups'];
 
 export function useGroupsQuery(): UseQueryResult<Groups> {
-  return useScreenQuery(GROUPS_QUERY_KEY, useRuntime().api.groups.listGroups);
+  return useScreenQuery('/groups', GROUPS_QUERY_KEY, useRuntime().api.groups.listGroups);
 }
 
 interface GroupActions {

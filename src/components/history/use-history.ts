@@ -1,8 +1,8 @@
+import type { ServerEvent } from '@nearhand/domain/contract/alerts';
 import type { History } from '@nearhand/domain/contract/history';
 import type { ReporterView } from '@nearhand/domain/contract/incident-views';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo } from 'react';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
 import { ignoreNotFound } from '@/api/api-error';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -10,35 +10,30 @@ import { useScreenQuery } from '@/hooks/use-screen-query';
 
 const HISTORY_QUERY_KEY = ['history'];
 
-/** While the screen has focus, calls `refetch` when the server reports on one of `incidentIds`. */
-function useIncidentUpdates(incidentIds: string[] | undefined, refetch: () => unknown): void {
-  const { connection } = useRuntime();
-  useFocusEffect(
-    useCallback(
-      () =>
-        connection.onServerEvent((event) => {
-          if (event.kind !== 'snapshot' && incidentIds?.includes(event.incidentId)) refetch();
-        }),
-      [connection, incidentIds, refetch],
-    ),
-  );
+/** Invalidates `queryKey` when the server reports on one of `incidentIds`. */
+function useIncidentUpdates(queryKey: QueryKey, incidentIds: string[]): void {
+  const { connection, queryClient } = useRuntime();
+  const handleEvent = useEffectEvent((event: ServerEvent) => {
+    if (event.kind !== 'snapshot' && incidentIds.includes(event.incidentId)) {
+      void queryClient.invalidateQueries({ queryKey });
+    }
+  });
+  useEffect(() => connection.onServerEvent((event) => handleEvent(event)), [connection]);
 }
 
 export function useHistoryQuery(): UseQueryResult<History> {
-  const query = useScreenQuery(HISTORY_QUERY_KEY, useRuntime().api.history.listEntries);
-  const incidentIds = useMemo(() => query.data?.entries.map(({ id }) => id), [query.data]);
-  useIncidentUpdates(incidentIds, query.refetch);
+  const query = useScreenQuery('/history', HISTORY_QUERY_KEY, useRuntime().api.history.listEntries);
+  useIncidentUpdates(HISTORY_QUERY_KEY, query.data?.entries.map(({ id }) => id) ?? []);
   return query;
 }
 
 export function useDrillQuery(incidentId: string): UseQueryResult<ReporterView> {
   const { api } = useRuntime();
-  const query = useScreenQuery(['drill', incidentId], () =>
+  const queryKey = ['drill', incidentId];
+  useIncidentUpdates(queryKey, [incidentId]);
+  return useScreenQuery(`/drill/${incidentId}`, queryKey, () =>
     api.incidents.getReporterView(incidentId),
   );
-  const incidentIds = useMemo(() => [incidentId], [incidentId]);
-  useIncidentUpdates(incidentIds, query.refetch);
-  return query;
 }
 
 /** Returns a function that deletes an entry on the server, then from the list on screen. */

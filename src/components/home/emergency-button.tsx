@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useCallTarget } from '@/hooks/use-call-target';
+import { useDeferral } from '@/hooks/use-deferral';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRuntime } from '@/hooks/use-runtime';
 
@@ -17,6 +18,7 @@ export function EmergencyButton({ size }: { size: number }): ReactElement {
   const { isTest, number } = useCallTarget();
   const [openSheet, setOpenSheet] = useState<'confirmation' | 'testNumber' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  useDeferral('offers', openSheet === 'confirmation');
 
   function raiseAlert(): void {
     if (alert.raiseAlert({ isTest }) === 'testNumberMissing') {
@@ -69,7 +71,7 @@ export function EmergencyButton({ size }: { size: number }): ReactElement {
         confirmVariant="primary"
         onConfirm={() => {
           closeSheet();
-          router.push('/test-number');
+          router.navigate('/test-number');
         }}
         onClose={closeSheet}
       />

@@ -25,7 +25,7 @@ export function HomeNotice(): ReactElement | null {
   const permissionsState = useStore(permissions.state);
   const chooseCountry = {
     label: t('home.notices.chooseCountry'),
-    onPress: () => router.push('/country'),
+    onPress: () => router.navigate('/country'),
   };
 
   if (isEndBlocked) {

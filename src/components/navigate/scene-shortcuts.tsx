@@ -29,7 +29,7 @@ export function SceneShortcuts({ offer }: { offer: AcceptedOffer }): ReactElemen
           variant={offer.hasArrived ? 'primary' : 'secondary'}
           icon={BriefcaseMedical}
           className="shrink grow px-2"
-          onPress={() => router.push('/first-aid')}
+          onPress={() => router.navigate('/first-aid')}
         />
       </View>
       {errorMessage ? <Notice message={errorMessage} /> : null}

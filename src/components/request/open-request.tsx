@@ -25,6 +25,7 @@ import type { OpenOffer } from '@/stores/responder/offer';
 import { canAcceptOffer } from '@/stores/responder/offer-selectors';
 
 import { RequestHero } from './request-hero';
+import { useGuardedPress } from './use-guarded-press';
 
 function RequestBadges({ offer }: { offer: OpenOffer }): ReactElement {
   const { t } = useTranslation();
@@ -46,10 +47,11 @@ export function OpenRequest({ offer }: { offer: OpenOffer }): ReactElement {
   const { incidentId, isTest } = offer;
   const canAccept = canAcceptOffer(useOffers(), offer);
 
-  function declineOffer(): void {
+  // A decline is final, and its button lies where the tab bar or another Decline has just been.
+  const declineOffer = useGuardedPress(() => {
     navigateBack();
     responder.declineOffer(incidentId);
-  }
+  });
 
   const footer = (
     <>

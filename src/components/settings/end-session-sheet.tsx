@@ -5,7 +5,7 @@ import { ConfirmRequestSheet } from '@/components/ui/confirm-request-sheet';
 import { useOffers } from '@/hooks/use-offers';
 import { useRunningAlertMode } from '@/hooks/use-running-alert';
 import { useRuntime } from '@/hooks/use-runtime';
-import { runSafely } from '@/services/logger';
+import { endActivities } from '@/stores/end-activities';
 import { findAcceptance } from '@/stores/responder/offer-selectors';
 
 export type SessionEnd = 'signOut' | 'deleteAccount';
@@ -18,7 +18,7 @@ interface EndSessionSheetProps {
 /** Confirms Sign out or Delete account, and first stands down whoever relies on this user. */
 export function EndSessionSheet({ action, onClose }: EndSessionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { alert, api, services, session } = useRuntime();
+  const runtime = useRuntime();
   const alertMode = useRunningAlertMode();
   const acceptance = findAcceptance(useOffers());
 
@@ -28,14 +28,8 @@ export function EndSessionSheet({ action, onClose }: EndSessionSheetProps): Reac
   paragraphs.push(t(`settings.${action}.message`));
 
   async function endSession(): Promise<void> {
-    await alert.endAlert('cancel');
-    if (acceptance !== undefined) {
-      // Sent directly, because the responder's outbox is erased with the session.
-      await runSafely(services.logger, 'withdraw_failed', () =>
-        api.incidents.sendResponse(acceptance.incidentId, 'withdraw'),
-      );
-    }
-    await session[action]();
+    await endActivities(runtime);
+    await runtime.session[action]();
   }
 
   return (

@@ -2,6 +2,7 @@ import { DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router'
 import { type ReactElement, useMemo } from 'react';
 
 import { AlertRestoration } from '@/components/alert/alert-restoration';
+import { ComposerDeferral } from '@/components/alert/composer-deferral';
 import { OfferRouting } from '@/components/responder/offer-routing';
 import { OverlayProvider } from '@/components/ui/sheet-modal';
 import { useEntryStage } from '@/hooks/use-entry-stage';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="alert" options={{ animation: 'none' }} />
           </Stack>
           <AlertRestoration />
+          <ComposerDeferral />
           <OfferRouting />
         </OverlayProvider>
       </LocaleProvider>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDeferral } from '@/hooks/use-deferral';
 import { useIsScreenFocused } from '@/hooks/use-is-screen-focused';
 import { MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 
@@ -56,7 +57,9 @@ export function Sheet(props: SheetProps): ReactElement | null {
   const { isOpen, onClose, title, role = 'dialog' } = props;
   const insets = useSafeAreaInsets();
   const isScreenFocused = useIsScreenFocused();
-  if (!isOpen || !isScreenFocused) return null;
+  const isVisible = isOpen && isScreenFocused;
+  useDeferral('composer', isVisible);
+  if (!isVisible) return null;
 
   return (
     <SheetModal role={role} label={title} topOffset={insets.top + 24} onClose={onClose}>

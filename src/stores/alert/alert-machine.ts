@@ -12,6 +12,8 @@ import {
   ALERT_STEPS,
   type AlertPosition,
   type AlertStep,
+  isFinalPosition,
+  isLocating,
   type RunningAlert,
 } from './running-alert';
 
@@ -21,6 +23,8 @@ const DIAL_MAX_DELAY_MS = 1900;
 const DIAL_UPLOAD_DELAY_MS = 500;
 /** Long enough for the dialer to take the foreground, so that the composer never covers it. */
 const COMPOSER_DELAY_MS = 2 * SECOND_MS;
+/** iOS cannot present the composer while a sheet is closing. */
+const COMPOSER_RESUME_DELAY_MS = 500;
 const LOCATE_RETRY_DELAY_MS = 2 * SECOND_MS;
 
 export type AlertEvent =
@@ -39,7 +43,9 @@ export type AlertEvent =
   | { type: 'dialerOpened'; number: string }
   | { type: 'dialerFailed' }
   | { type: 'composerChanged'; composer: RunningAlert['composer'] }
+  | { type: 'composerDeferralChanged' }
   | { type: 'connectionRestored' }
+  | { type: 'connectionReplaced' }
   | { type: 'appLeftForeground' }
   | { type: 'appRestarted' };
 
@@ -78,29 +84,33 @@ function computeChanges(alert: RunningAlert, event: AlertEvent, now: number): Al
     return dueAt === undefined ? undefined : Math.min(dueAt, time);
   }
   const isUploading = alert.uploadStatus === 'pending' || alert.uploadStatus === 'queued';
-  const isLocating = isUploading && alert.position === null;
+  const needsCountry = isUploading && alert.position !== null && !alert.hasAttemptedUpload;
 
   switch (event.type) {
     case 'stepStarted':
       return { schedule: { [event.step]: undefined } };
 
     case 'currentFixFailed':
-      return isLocating ? { schedule: { locate: now + LOCATE_RETRY_DELAY_MS } } : {};
+      return isLocating(alert) ? { schedule: { locate: now + LOCATE_RETRY_DELAY_MS } } : {};
 
     case 'positionUnavailable':
-      if (!isLocating) return {};
+      if (!isLocating(alert) || alert.position !== null) return {};
       return {
         locationProblem: event.problem,
         schedule: { adoptLastKnownFix: undefined, openDialer: advanceStep('openDialer') },
       };
 
     case 'positionFound':
-      if (!isLocating) return {};
       return {
         position: event.position,
         locationProblem: null,
         countryResolution: event.countryResolution,
-        schedule: { locate: undefined, adoptLastKnownFix: undefined, resolveCountry: now },
+        schedule: {
+          locate: isFinalPosition(event.position) ? undefined : alert.schedule.locate,
+          adoptLastKnownFix: undefined,
+          // The first position starts the upload; a better one is sent only by a retry of it.
+          resolveCountry: alert.position === null ? now : undefined,
+        },
       };
 
     // A fix that is too old to send yet can already pick the number.
@@ -168,30 +178,42 @@ function computeChanges(alert: RunningAlert, event: AlertEvent, now: number): Al
     case 'composerChanged':
       return { composer: event.composer, schedule: { openComposer: undefined } };
 
+    case 'composerDeferralChanged': {
+      const dueAt = alert.schedule.openComposer;
+      return {
+        schedule: { openComposer: dueAt && Math.max(dueAt, now + COMPOSER_RESUME_DELAY_MS) },
+      };
+    }
+
     case 'connectionRestored':
       return { schedule: { synchronize: advanceStep('synchronize') } };
+
+    // An upload in flight may be dead, and repeating it is harmless, so its timeout is not awaited.
+    case 'connectionReplaced': {
+      const repeatsUpload = isUploading && alert.hasAttemptedUpload;
+      return { schedule: { synchronize: repeatsUpload ? now : advanceStep('synchronize') } };
+    }
 
     // Timers stop in the background, so nothing may wait for one.
     case 'appLeftForeground':
       return {
         schedule: {
           adoptLastKnownFix: advanceStep('adoptLastKnownFix'),
+          resolveCountry: needsCountry ? now : undefined,
           openDialer: advanceStep('openDialer'),
         },
       };
 
     // Steps that were running died with the process. The dialer never opens unasked after a restart.
-    case 'appRestarted': {
-      const needsCountry = alert.position !== null && !alert.hasAttemptedUpload && isUploading;
+    case 'appRestarted':
       return {
         schedule: {
-          locate: isLocating ? now : undefined,
+          locate: isLocating(alert) ? now : undefined,
           resolveCountry: needsCountry ? now : undefined,
           synchronize: alert.hasAttemptedUpload && alert.refusal === null ? now : undefined,
           openDialer: undefined,
         },
       };
-    }
   }
 }
 
@@ -204,9 +226,9 @@ export function applyAlertEvent(alert: RunningAlert, event: AlertEvent, now: num
 /** The pending step that runs next, with the time left until it is due. */
 export function findNextStep(
   alert: RunningAlert,
-  { now, isForeground }: { now: number; isForeground: boolean },
+  { now, allowsComposer }: { now: number; allowsComposer: boolean },
 ): { step: AlertStep; delayMs: number } | undefined {
-  const canOpenComposer = isForeground && needsComposer(alert);
+  const canOpenComposer = allowsComposer && needsComposer(alert);
   const pendingSteps = ALERT_STEPS.flatMap((step) => {
     const dueAt = alert.schedule[step];
     if (dueAt === undefined || (step === 'openComposer' && !canOpenComposer)) return [];

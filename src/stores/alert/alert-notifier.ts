@@ -5,7 +5,15 @@ import { isTestAlarm, type RunningAlert } from './running-alert';
 
 const NOTIFICATION_ID = 'own-alert';
 
-type NotificationKind = 'notAlerted' | 'unconfirmed' | 'accepted';
+type NotificationKind = 'notAlerted' | 'unconfirmed' | 'notReached' | 'accepted';
+
+const hasUploadFailed = ({ uploadStatus }: RunningAlert): boolean =>
+  uploadStatus === 'refused' || uploadStatus === 'abandoned';
+
+function getUploadWarning(alert: RunningAlert): NotificationKind {
+  if (hasUploadFailed(alert)) return 'notReached';
+  return alert.hasAttemptedUpload ? 'unconfirmed' : 'notAlerted';
+}
 
 export interface AlertNotifier {
   reportChange(alert: RunningAlert, previous: RunningAlert): void;
@@ -48,14 +56,18 @@ export function createAlertNotifier({ language, services }: Core): AlertNotifier
         (alert.incident?.acceptedCount ?? 0) - (previous.incident?.acceptedCount ?? 0);
       const wasJustStored = alert.incident !== null && previous.incident === null;
       const wasJustDialed = alert.call !== null && previous.call === null;
+      const hasJustFailed = hasUploadFailed(alert) && !hasUploadFailed(previous);
 
       if (acceptedCountChange > 0 && !lifecycle.isForeground()) {
         enqueueOperation(() => showNotification('accepted', alert));
       } else if (acceptedCountChange < 0 || wasJustStored) {
         dismissNotification();
-      } else if (wasJustDialed && alert.incident === null) {
-        const mayBeStored = alert.hasAttemptedUpload && alert.refusal === null;
-        enqueueOperation(() => showNotification(mayBeStored ? 'unconfirmed' : 'notAlerted', alert));
+      } else if (
+        alert.call !== null &&
+        alert.incident === null &&
+        (wasJustDialed || hasJustFailed)
+      ) {
+        enqueueOperation(() => showNotification(getUploadWarning(alert), alert));
       }
     },
   };

@@ -37,6 +37,7 @@ export function startAlertRunner(
   { initialAlert, endQueue, onChange, onEnd }: AlertRunnerOptions,
 ): AlertRunner {
   const { clock, dialer, lifecycle, logger, network } = core.services;
+  const composerDeferral = core.deferrals.composer.state;
   let alert = initialAlert;
   let hasEnded = false;
   let cancelTimer: (() => void) | undefined;
@@ -75,7 +76,8 @@ export function startAlertRunner(
 
   function scheduleNextStep(): void {
     cancelTimer?.();
-    const next = findNextStep(alert, { now: clock.now(), isForeground: lifecycle.isForeground() });
+    const allowsComposer = lifecycle.isForeground() && !composerDeferral.getState().isDeferred;
+    const next = findNextStep(alert, { now: clock.now(), allowsComposer });
     if (hasEnded || next === undefined) return;
     if (next.delayMs === 0) runStep(next.step);
     else cancelTimer = clock.setTimer(next.delayMs, () => runStep(next.step));
@@ -113,9 +115,10 @@ export function startAlertRunner(
     core.country.state.subscribe(({ resolved }) =>
       dispatch({ type: 'countryEstimated', countryResolution: resolved }),
     ),
-    network.onReconnect(() => dispatch({ type: 'connectionRestored' })),
+    composerDeferral.subscribe(() => dispatch({ type: 'composerDeferralChanged' })),
+    network.onReconnect(() => dispatch({ type: 'connectionReplaced' })),
     lifecycle.onChange((isForeground) =>
-      dispatch({ type: isForeground ? 'connectionRestored' : 'appLeftForeground' }),
+      dispatch({ type: isForeground ? 'connectionReplaced' : 'appLeftForeground' }),
     ),
     core.connection.onServerEvent(handleServerEvent),
   ];

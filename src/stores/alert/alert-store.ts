@@ -13,7 +13,7 @@ import { isTestAlarm, type RunningAlert, runningAlertSchema } from './running-al
 
 const alertStateSchema = z.object({
   alert: runningAlertSchema.nullable(),
-  /** How the last alert ended, if not by the user on this phone, until they acknowledge it. */
+  /** How the last real alert ended, if not on this phone, until the user acknowledges it. */
   unacknowledgedEnd: endedStatusSchema.nullable(),
 });
 type AlertState = z.infer<typeof alertStateSchema>;
@@ -50,7 +50,11 @@ export function createAlertStore(core: Core): AlertStore {
       initialAlert,
       endQueue,
       onChange: (alert) => state.setState({ alert, unacknowledgedEnd: null }),
-      onEnd: (status) => state.setState({ alert: null, unacknowledgedEnd: status }),
+      onEnd: (status) =>
+        state.setState({
+          alert: null,
+          unacknowledgedEnd: isTestAlarm(initialAlert) ? null : status,
+        }),
     });
   }
 

@@ -1,5 +1,6 @@
 import type { ReporterView } from '@nearhand/domain/contract/incident-views';
 import { UPLOAD_MAX_DELAY_MS } from '@nearhand/domain/limits';
+import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { createUnreachableError, isRefusal } from '@/api/api-error';
 import type { EndAction } from '@/api/incidents';
@@ -36,17 +37,28 @@ export function createIncidentSync(
     // Responses can overtake each other.
     if (requestNumber > appliedRequestNumber) {
       appliedRequestNumber = requestNumber;
-      dispatch({ type: 'incidentReceived', incident });
+      // An unchanged view keeps its identity, so that a poll renders none of a drill's 200 rows.
+      dispatch({
+        type: 'incidentReceived',
+        incident: replaceEqualDeep(getAlert().incident, incident),
+      });
     }
     return incident;
   };
 
-  function reportFailure(error: unknown): void {
-    dispatch(
-      isRefusal(error)
-        ? { type: 'requestRefused', refusal: { code: error.code, message: error.message } }
-        : { type: 'requestFailed' },
-    );
+  /** Dispatches the failure of `operation`, unless another request has succeeded since its start. */
+  async function runOperation(operation: () => Promise<unknown>): Promise<void> {
+    const initialRequestNumber = appliedRequestNumber;
+    try {
+      await operation();
+    } catch (error) {
+      if (appliedRequestNumber !== initialRequestNumber) return;
+      dispatch(
+        isRefusal(error)
+          ? { type: 'requestRefused', refusal: { code: error.code, message: error.message } }
+          : { type: 'requestFailed' },
+      );
+    }
   }
 
   async function uploadIncident(): Promise<void> {
@@ -76,11 +88,13 @@ export function createIncidentSync(
     const hasUnreportedText =
       composer?.result === 'sent' && composer.hasPosition && incident?.smsStatus !== 'sent';
     // The report is answered with the incident too, so it takes the place of this refresh.
-    await applyRequest((id) =>
-      hasUnreportedText
-        ? api.incidents.reportComposerResult(id, 'sent')
-        : api.incidents.getReporterView(id),
-    ).catch(reportFailure);
+    await runOperation(() =>
+      applyRequest((id) =>
+        hasUnreportedText
+          ? api.incidents.reportComposerResult(id, 'sent')
+          : api.incidents.getReporterView(id),
+      ),
+    );
   }
 
   return {
@@ -89,7 +103,7 @@ export function createIncidentSync(
     async synchronize() {
       const { uploadStatus, hasAttemptedUpload } = getAlert();
       if (uploadStatus === 'pending' || uploadStatus === 'queued') {
-        await uploadIncident().catch(reportFailure);
+        await runOperation(uploadIncident);
       } else if (hasAttemptedUpload) {
         await refreshIncident();
       }

@@ -9,6 +9,7 @@ import { runSafely } from '@/services/logger';
 import type { Core } from '@/stores/core';
 
 import type { AlertHandle } from './alert-handle';
+import { isFinalPosition, isLocating } from './running-alert';
 
 const BORDERS_TIMEOUT_MS = SECOND_MS;
 /** Ends before the dialer's deadline, so that the upload still starts ahead of the dialer. */
@@ -31,10 +32,14 @@ export function createLocator(core: Core, { getAlert, dispatch }: AlertHandle): 
     const fix = position.getFix(maxAgeMs);
     // A fix from before the permission was revoked is not the app's to send.
     const isRevoked = permissions.state.getState().location?.foreground === 'denied';
-    if (fix === null || isRevoked || getAlert().position !== null) return;
+    const alert = getAlert();
+    if (fix === null || isRevoked || !isLocating(alert)) return;
+
+    const candidate = { ...fix, fixAgeMs: Math.min(clock.now() - fix.timestamp, maxAgeMs) };
+    if (alert.position !== null && !isFinalPosition(candidate)) return;
     dispatch({
       type: 'positionFound',
-      position: { ...fix, fixAgeMs: Math.min(clock.now() - fix.timestamp, maxAgeMs) },
+      position: candidate,
       countryResolution: country.resolveWithNearby(country.findCountriesNear(fix)),
     });
   }
@@ -63,7 +68,7 @@ export function createLocator(core: Core, { getAlert, dispatch }: AlertHandle): 
       const lastKnownLookup = position.loadLastKnownFix();
       const outcome = await position.refreshFix();
       if (outcome.kind !== 'denied') await lastKnownLookup;
-      if (getAlert().position !== null) return;
+      if (!isLocating(getAlert())) return;
       dispatch({ type: 'currentFixFailed' });
       // A `located` outcome that was not adopted carried an old timestamp.
       finishSearch(outcome.kind === 'located' ? 'noSignal' : outcome.kind);

@@ -3,6 +3,7 @@ import { idSchema } from '@nearhand/domain/contract/fields';
 import { reporterViewSchema } from '@nearhand/domain/contract/incident-views';
 import { composerResultSchema } from '@nearhand/domain/contract/statuses';
 import { COUNTRY_SOURCES } from '@nearhand/domain/country-resolution';
+import { CURRENT_FIX_MAX_AGE_MS, PRECISE_FIX_MAX_ACCURACY_M } from '@nearhand/domain/limits';
 import { z } from 'zod';
 
 import { LOCATION_PROBLEMS } from '@/services/location';
@@ -59,6 +60,20 @@ export type AlertPosition = NonNullable<RunningAlert['position']>;
 
 export function isTestAlarm(alert: RunningAlert): boolean {
   return alert.testNumber !== null;
+}
+
+/** An old or coarse position serves until the phone finds a current and precise one. */
+export function isFinalPosition(position: AlertPosition | null): boolean {
+  return (
+    position !== null &&
+    position.fixAgeMs <= CURRENT_FIX_MAX_AGE_MS &&
+    (position.accuracyM ?? 0) <= PRECISE_FIX_MAX_ACCURACY_M
+  );
+}
+
+/** The search lasts until the position is final or the upload window has ended. */
+export function isLocating({ position, schedule }: RunningAlert): boolean {
+  return !isFinalPosition(position) && schedule.abandonUpload !== undefined;
 }
 
 /** The server answers with another id when the user already has an active incident. */

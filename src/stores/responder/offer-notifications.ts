@@ -6,11 +6,13 @@ import { resolveWithin } from '@/lib/clock';
 import { runSafely } from '@/services/logger';
 import type { LocalNotification } from '@/services/notifier';
 
+import type { AlertStore } from '../alert/alert-store';
+import { isTestAlarm } from '../alert/running-alert';
 import type { Core } from '../core';
 import { findNotificationProblem } from '../permission-problems';
 import type { FinishedOffer, Offer, OpenOffer } from './offer';
 import type { OfferRepository } from './offer-repository';
-import { needsStandDown } from './offer-selectors';
+import { findAcceptance, needsStandDown } from './offer-selectors';
 import type { QuietTimeStore } from './quiet-time';
 
 const needsNotification = (offer: Offer | undefined): boolean =>
@@ -56,13 +58,28 @@ function buildStandDownNotification({ language }: Core, offer: FinishedOffer): L
   };
 }
 
+interface NotificationSources {
+  alertStore: AlertStore;
+  repository: OfferRepository;
+  quietTime: QuietTimeStore;
+}
+
 /** Keeps one notification for each open offer and each unseen stand-down. */
 export function startOfferNotifications(
   core: Core,
-  { repository, quietTime }: { repository: OfferRepository; quietTime: QuietTimeStore },
+  { alertStore, repository, quietTime }: NotificationSources,
 ): void {
   const { language, permissions } = core;
   const { clock, haptics, lifecycle, logger, notifier, sounds } = core.services;
+
+  /** A silent offer has no notification, and appears only in the app. */
+  function isSilent({ isTest }: OpenOffer): boolean {
+    const { alert } = alertStore.state.getState();
+    // The alarm would drown out the user's own emergency call.
+    if (alert !== null && !isTestAlarm(alert)) return true;
+    const hasRealAcceptance = findAcceptance(repository.getOffers())?.isTest === false;
+    return isTest && (hasRealAcceptance || quietTime.isQuiet());
+  }
 
   /** Without the permission no notification sounds, so the open app plays the alarm itself. */
   function playFallbackAlarm(offer: OpenOffer): void {
@@ -78,8 +95,7 @@ export function startOfferNotifications(
     // The offer can be answered or end during either await.
     const offer = repository.getOffer(incidentId);
     if (offer?.phase === 'offered') {
-      // A test alarm reaches every group member, but silently during quiet time.
-      if (offer.isTest && quietTime.isQuiet()) return;
+      if (isSilent(offer)) return;
       playFallbackAlarm(offer);
       await notifier.show(buildRequestNotification(core, offer));
     } else if (offer?.phase === 'finished' && offer.needsStandDown) {

@@ -70,6 +70,7 @@ export function createOutbox({ api, services }: Core, repository: OfferRepositor
     discardsOutdatedState: true,
   });
   let isFlushing = false;
+  let latestFlush = Promise.resolve();
   let cancelRetry: (() => void) | undefined;
 
   function getNextEntry(): OutboxEntry | undefined {
@@ -107,8 +108,7 @@ export function createOutbox({ api, services }: Core, repository: OfferRepositor
     return true;
   }
 
-  async function flushEntries(): Promise<void> {
-    if (isFlushing) return;
+  async function deliverEntries(): Promise<void> {
     isFlushing = true;
     cancelRetry?.();
     for (let entry = getNextEntry(); entry !== undefined; entry = getNextEntry()) {
@@ -122,6 +122,11 @@ export function createOutbox({ api, services }: Core, repository: OfferRepositor
       removeEntries((candidate) => candidate === entry);
     }
     isFlushing = false;
+  }
+
+  function flushEntries(): Promise<void> {
+    if (!isFlushing) latestFlush = deliverEntries();
+    return latestFlush;
   }
 
   function isObsolete(entry: OutboxEntry): boolean {

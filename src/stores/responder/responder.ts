@@ -2,6 +2,7 @@ import type { Coordinates } from '@nearhand/domain/geo';
 import { USABLE_FIX_MAX_AGE_MS } from '@nearhand/domain/limits';
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { AlertStore } from '../alert/alert-store';
 import type { Core } from '../core';
 import { startAcceptancePolling } from './acceptance-polling';
 import type { OpenOffer } from './offer';
@@ -27,16 +28,18 @@ export interface ResponderStore extends ResponderSwitch {
   reportArrival(incidentId: string): void;
   reportFalseAlarm(incidentId: string): void;
   acknowledgeStandDown(incidentId: string): void;
+  /** Resolves once every answer is delivered or an attempt has failed. */
+  flushOutbox(): Promise<void>;
 }
 
-export function createResponderStore(core: Core): ResponderStore {
+export function createResponderStore(core: Core, alertStore: AlertStore): ResponderStore {
   const { connection, position, services, session } = core;
   const repository = createOfferRepository(services);
   const outbox = createOutbox(core, repository);
   const quietTime = createQuietTimeStore(core);
 
   // In this order, what expired while the app was closed loses its notification and is not sent.
-  startOfferNotifications(core, { repository, quietTime });
+  startOfferNotifications(core, { alertStore, repository, quietTime });
   startOfferExpiry(core, repository);
   startAcceptancePolling(core, { repository, outbox });
   runWhenReachable(core, outbox.flushEntries);
@@ -60,6 +63,7 @@ export function createResponderStore(core: Core): ResponderStore {
     ...createResponderSwitch(core),
     state: repository.state,
     outboxState: outbox.state,
+    flushOutbox: outbox.flushEntries,
     quietTime,
     withdrawAcceptance,
     acceptOffer(incidentId) {

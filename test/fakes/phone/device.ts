@@ -27,6 +27,8 @@ export function createDevice() {
     languageTags: ['en-GB'],
     /** How far the phone's clock is ahead of the server's. */
     clockOffsetMs: 0,
+    /** Whether fixes ignore `clockOffsetMs`, as those of Android's GPS provider do. */
+    usesSatelliteTime: false,
     locationAccess: {
       foreground: 'granted',
       background: 'granted',

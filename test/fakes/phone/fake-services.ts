@@ -13,7 +13,8 @@ import type { AppProcess } from './app-process';
 import type { Device } from './device';
 
 export function measureFix(device: Device, appProcess: AppProcess) {
-  return { accuracyM: 10, ...device.position, timestamp: appProcess.clock.now() };
+  const timestamp = appProcess.clock.now() - (device.usesSatelliteTime ? device.clockOffsetMs : 0);
+  return { accuracyM: 10, ...device.position, timestamp };
 }
 
 function createFakeLocation(device: Device, appProcess: AppProcess): LocationProvider {

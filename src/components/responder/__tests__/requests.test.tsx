@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@nearhand/domain/duration';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@nearhand/domain/duration';
 import { OFFER_TTL_MS } from '@nearhand/domain/limits';
 import { createResponderScenario } from '@test/fakes/responder-scenario';
 import { offsetFromBerlin } from '@test/fixtures/positions';
@@ -58,9 +58,10 @@ describe('the request screen', () => {
   });
 
   it('returns to Home on Decline', async () => {
-    const { phone, raiseIncident } = await createResponderScenario();
+    const { clock, phone, raiseIncident } = await createResponderScenario();
     await raiseIncident();
     await renderApp(phone);
+    await act(() => clock.advance(SECOND_MS));
 
     await pressButton('Decline');
 
@@ -104,10 +105,11 @@ describe('routing', () => {
   });
 
   it('opens the second request when the first is declined', async () => {
-    const { phone, raiseIncident } = await createResponderScenario();
+    const { clock, phone, raiseIncident } = await createResponderScenario();
     await raiseIncident();
     await raiseIncident(offsetFromBerlin(3000));
     await renderApp(phone);
+    await act(() => clock.advance(SECOND_MS));
 
     await pressButton('Decline');
 

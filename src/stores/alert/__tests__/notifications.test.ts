@@ -1,3 +1,5 @@
+import { UPLOAD_MAX_DELAY_MS } from '@nearhand/domain/limits';
+
 import { createCaller } from './create-caller';
 
 const listVisibleTitles = ({ device }) =>
@@ -58,4 +60,25 @@ it('removes the notification when the alert ends', async () => {
   await caller.endAlert();
 
   expect(listVisibleTitles(caller)).toEqual([]);
+});
+
+it('stops promising further attempts once the upload is abandoned', async () => {
+  const caller = await createCaller();
+  await caller.phone.setOnline(false);
+  await caller.raiseAlert();
+
+  await caller.clock.advance(UPLOAD_MAX_DELAY_MS);
+
+  expect(listVisibleTitles(caller)).toEqual(['Volunteers were not reached']);
+});
+
+it('says that volunteers were not reached when a refusal arrives after the call', async () => {
+  const caller = await createCaller();
+  caller.server.suspendUser(caller.phone.runtime.session.getProfile().email);
+  caller.device.behaviors.response = 1000;
+  await caller.raiseAlert();
+
+  await caller.clock.advance(1000);
+
+  expect(listVisibleTitles(caller)).toEqual(['Volunteers were not reached']);
 });

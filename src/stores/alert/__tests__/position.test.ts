@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@nearhand/domain/duration';
-import { BERLIN, VIENNA } from '@test/fixtures/positions';
+import { BERLIN, offsetFromBerlin, VIENNA } from '@test/fixtures/positions';
 
 import { createCaller } from './create-caller';
 
@@ -92,4 +92,79 @@ it('treats latitude and longitude 0 as a position', async () => {
   await caller.raiseAlert();
 
   expect(caller.getAlert().incident).toMatchObject({ lat: 0, lon: 0 });
+});
+
+describe('a provisional position', () => {
+  it('is replaced by a current fix that arrives after the upload', async () => {
+    const caller = await createIndoorCaller({ lastKnownAgeMs: 9 * MINUTE_MS });
+    await caller.clock.advance(10_000);
+
+    caller.device.behaviors.currentFix = 'succeed';
+    await caller.clock.advance(2000);
+
+    expect(caller.getAlert()).toMatchObject({ position: BERLIN, incident: VIENNA });
+  });
+
+  it('is not followed by a second upload', async () => {
+    const caller = await createIndoorCaller({ lastKnownAgeMs: 9 * MINUTE_MS });
+    await caller.clock.advance(10_000);
+
+    caller.device.behaviors.currentFix = 'succeed';
+    await caller.clock.advance(MINUTE_MS);
+
+    expect(caller.listUploads()).toHaveLength(1);
+  });
+
+  it('is replaced by a precise fix before a queued upload', async () => {
+    const caller = await createCaller({ position: { ...offsetFromBerlin(1500), accuracyM: 2000 } });
+    await caller.phone.setOnline(false);
+    await caller.raiseAlert();
+
+    caller.device.position = BERLIN;
+    await caller.clock.advance(2000);
+    await caller.phone.setOnline(true);
+
+    expect(caller.getAlert().incident).toMatchObject({ ...BERLIN, accuracyM: 10 });
+  });
+
+  it('is not replaced by a coarse fix', async () => {
+    const caller = await createIndoorCaller({ lastKnownAgeMs: MINUTE_MS });
+    await caller.clock.advance(10_000);
+
+    caller.device.position = { ...BERLIN, accuracyM: 5000 };
+    caller.device.behaviors.currentFix = 'succeed';
+    await caller.clock.advance(MINUTE_MS);
+
+    expect(caller.getAlert().position).toMatchObject(VIENNA);
+  });
+});
+
+it('keeps a current and precise position when the phone moves', async () => {
+  const caller = await createCaller();
+  await caller.raiseAlert();
+
+  caller.device.position = offsetFromBerlin(1000);
+  await caller.phone.runtime.position.refreshFix();
+
+  expect(caller.getAlert().position).toMatchObject(BERLIN);
+});
+
+describe('a fix that carries satellite time', () => {
+  it('is current on a phone whose clock is 15 minutes fast', async () => {
+    const caller = await createCaller({ clockOffsetMs: 15 * MINUTE_MS, usesSatelliteTime: true });
+
+    await caller.raiseAlert();
+
+    expect(caller.listUploads()).toMatchObject([{ body: { ...BERLIN, fixAgeMs: 0 } }]);
+  });
+
+  it('is not sent when 30 minutes old on a phone whose clock is an hour slow', async () => {
+    const caller = await createCaller({ clockOffsetMs: -HOUR_MS, position: null });
+    const timestamp = caller.clock.now() - 30 * MINUTE_MS;
+    caller.device.lastKnownFix = { ...VIENNA, accuracyM: 30, timestamp };
+
+    await caller.raiseAlert();
+
+    expect(caller.listUploads()).toEqual([]);
+  });
 });

@@ -105,3 +105,17 @@ describe('the question about the mode', () => {
     expect(tester.getModeState().needsConfirmation).toBe(true);
   });
 });
+
+it('leaves no notice about needing help when a test alarm expires', async () => {
+  const caller = await createCaller({ profile: { testNumber: TEST_NUMBER } });
+  await caller.raiseAlert({ isTest: true });
+  caller.phone.kill();
+  await caller.clock.advance(HOUR_MS);
+
+  await caller.phone.launch();
+
+  expect(caller.phone.runtime.alert.state.getState()).toEqual({
+    alert: null,
+    unacknowledgedEnd: null,
+  });
+});

@@ -181,3 +181,54 @@ describe('a stored incident', () => {
     });
   });
 });
+
+describe('a request that hangs on a dead connection', () => {
+  it('is repeated at once when the phone changes its network', async () => {
+    const caller = await createCaller();
+    caller.device.behaviors.request = 'hang';
+    await caller.raiseAlert();
+
+    await caller.phone.setOnline(true);
+
+    expect(caller.listIncidentStatuses()).toEqual(['active']);
+  });
+
+  it('is repeated at once on the return from the dialer', async () => {
+    const caller = await createCaller();
+    caller.device.behaviors.request = 'hang';
+    await caller.raiseAlert();
+    await caller.phone.setForeground(false);
+
+    caller.device.behaviors.request = 'succeed';
+    await caller.phone.setForeground(true);
+
+    expect(caller.listIncidentStatuses()).toEqual(['active']);
+  });
+
+  it('does not mark the result of a later request as stale', async () => {
+    const caller = await createCaller();
+    await caller.raiseAlert();
+    caller.device.behaviors.request = 'hang';
+    await caller.clock.advance(6000);
+    caller.device.behaviors.request = 'succeed';
+    await caller.acceptAsVolunteer();
+
+    await caller.clock.advance(9000);
+
+    expect(caller.getAlert().isIncidentStale).toBe(false);
+  });
+});
+
+it('uploads without the geocoder once the dialer has frozen its timeout', async () => {
+  const openSea = { lat: 0, lon: 0 };
+  const caller = await createCaller({
+    position: openSea,
+    behaviors: { currentFix: 1800, geocoder: 'hang' },
+  });
+  await caller.raiseAlert();
+  await caller.clock.advance(1900);
+
+  await caller.phone.setForeground(false);
+
+  expect(caller.listIncidentStatuses()).toEqual(['active']);
+});

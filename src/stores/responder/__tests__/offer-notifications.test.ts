@@ -72,3 +72,30 @@ it.each([
 
   expect(phone.device.playedSounds).toEqual(expectedSounds);
 });
+
+it.each([
+  ['a real alert', false, []],
+  ['a test alarm', true, ['realAlert']],
+])(
+  'during %s of the user (isTest %s) sounds the alarms %j',
+  async (_alert, isTest, expectedChannels) => {
+    const { clock, phone, raiseIncident } = await createResponderScenario({
+      profile: { testNumber: '+493023125042' },
+    });
+    phone.runtime.alert.raiseAlert({ isTest });
+    await clock.advance(0);
+
+    await raiseIncident();
+
+    expect(phone.device.shownNotifications.map(({ channel }) => channel)).toEqual(expectedChannels);
+  },
+);
+
+it('sounds no test alarm during a real acceptance', async () => {
+  const { phone, acceptIncident, raiseIncident } = await createResponderScenario();
+  await acceptIncident();
+
+  await raiseIncident({ isTest: true });
+
+  expect(phone.device.visibleNotifications.size).toBe(0);
+});
