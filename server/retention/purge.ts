@@ -1,5 +1,5 @@
 import { SESSION_TTL_MS } from '@nearhand/domain/limits';
-import { inArray, lte } from 'drizzle-orm';
+import { and, between, inArray, lte, sql } from 'drizzle-orm';
 
 import { deleteSessions } from '../accounts/sessions';
 import { sessions, signInCodes } from '../accounts/tables';
@@ -11,11 +11,14 @@ import { rateLimits } from '../rate-limits/tables';
 /** Keeps each statement short, whatever the backlog. */
 const PURGE_BATCH_SIZE = 1000;
 
+/** Read and compared as text, because a `Date` would lose PostgreSQL's microseconds. */
+const EXACT_PURGE_AT = sql<string>`${incidents.purgeAt}`;
+
 async function purgeIncidents(database: Database, now: Date): Promise<number> {
   let incidentCount = 0;
   for (;;) {
     const batch = await database
-      .select({ id: incidents.id })
+      .select({ id: incidents.id, purgeAt: EXACT_PURGE_AT })
       .from(incidents)
       .where(lte(incidents.purgeAt, now))
       .orderBy(incidents.purgeAt)
@@ -23,7 +26,9 @@ async function purgeIncidents(database: Database, now: Date): Promise<number> {
     if (batch.length === 0) return incidentCount;
     const ids = batch.map(({ id }) => id);
     await database.delete(falseAlarmReports).where(inArray(falseAlarmReports.incidentId, ids));
-    await database.delete(incidents).where(inArray(incidents.id, ids));
+    // Given only the ids, PostgreSQL scans the whole table for each batch.
+    const isInRange = between(EXACT_PURGE_AT, batch[0]?.purgeAt, batch.at(-1)?.purgeAt);
+    await database.delete(incidents).where(and(isInRange, inArray(incidents.id, ids)));
     incidentCount += ids.length;
   }
 }
