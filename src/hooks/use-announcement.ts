@@ -4,7 +4,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import { useIsScreenFocused } from './use-is-screen-focused';
 
 /**
- * Reads `message` out on iOS, which has no live regions. Pair it with `aria-live` elsewhere.
+ * Reads `message` out on iOS, which has no live regions. Pair it with a `LiveRegion`.
  * A covered screen stays silent. `onlyOnChange` skips the message of the first render.
  */
 export function useAnnouncement(message: string | undefined, { onlyOnChange = false } = {}): void {

@@ -6,10 +6,10 @@ import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { LiveRegion } from '@/components/ui/live-region';
 import { LinkRow } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -55,14 +55,14 @@ export function MessageRow({ alert }: { alert: RunningAlert }): ReactElement {
 
   return (
     <Card className="gap-0 p-0">
-      <View aria-live="polite">
+      <LiveRegion>
         <LinkRow
           icon={STATUS_ICONS[status]}
           label={statusText}
           description={`${t('alert.position.describe')} ${conditionText}`.trim()}
           onPress={() => setIsSheetOpen(true)}
         />
-      </View>
+      </LiveRegion>
       {status === 'failed' ? (
         <Button
           label={t('alert.message.retry')}

@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { LiveRegion } from '@/components/ui/live-region';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -95,13 +96,13 @@ export function PositionCard({ alert }: { alert: RunningAlert }): ReactElement {
   return (
     <Card className="gap-1 py-3">
       <CardHeading icon={MapPin} title={t('alert.position.title')} isBusy={isLocating} />
-      <View aria-live="polite" className="gap-1">
+      <LiveRegion className="gap-1">
         {position ? (
           <KnownPosition position={position} />
         ) : (
           <MissingPosition problem={locationProblem} />
         )}
-      </View>
+      </LiveRegion>
     </Card>
   );
 }

@@ -5,9 +5,9 @@ import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { LiveRegion } from '@/components/ui/live-region';
 import { Notice } from '@/components/ui/notice';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -31,7 +31,7 @@ export function CodeSharing({ code }: { code: string }): ReactElement {
 
   return (
     <>
-      <View aria-live="polite" className="flex-row flex-wrap gap-2">
+      <LiveRegion className="flex-row flex-wrap gap-2">
         <Button
           label={isCopied ? t('groups.own.copied') : t('groups.own.copy')}
           icon={isCopied ? Check : Copy}
@@ -47,7 +47,7 @@ export function CodeSharing({ code }: { code: string }): ReactElement {
             onPress={share.mutate}
           />
         )}
-      </View>
+      </LiveRegion>
       {copy.isError || share.isError ? <Notice message={t('groups.own.sharingFailed')} /> : null}
     </>
   );

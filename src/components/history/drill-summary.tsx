@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { TestBadge } from '@/components/test-mode/test-badge';
 import { Card } from '@/components/ui/card';
 import { KeyFigure } from '@/components/ui/key-figure';
+import { LiveRegion } from '@/components/ui/live-region';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 
@@ -26,14 +27,14 @@ export function DrillSummary({ incident }: { incident: ReporterView }): ReactEle
       <Text variant="heading">
         {t('history.dateTime', { date: formatDate(createdAt), time: formatTime(createdAt) })}
       </Text>
-      <View aria-live="polite" className="flex-row flex-wrap gap-3">
+      <LiveRegion className="flex-row flex-wrap gap-3">
         <KeyFigure label={t('history.drill.asked')} value={formatNumber(incident.askedCount)} />
         <KeyFigure
           label={t('history.drill.accepted')}
           value={formatNumber(incident.acceptedCount)}
         />
         <KeyFigure label={t('history.drill.arrived')} value={formatNumber(arrivedCount)} />
-      </View>
+      </LiveRegion>
     </Card>
   );
 }

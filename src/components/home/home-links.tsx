@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 
 const LINKS = [
   { labelKey: 'home.links.instructions', path: '/instructions' },
@@ -16,13 +17,15 @@ export function HomeLinks(): ReactElement {
   return (
     <View className="flex-row flex-wrap justify-around">
       {LINKS.map(({ labelKey, path }) => (
-        <Button
+        <Touchable
           key={path}
-          label={t(labelKey)}
-          variant="ghost"
-          className="shrink px-1"
           onPress={() => router.navigate(path)}
-        />
+          className="min-h-12 min-w-12 shrink justify-center rounded-xl px-1.5"
+        >
+          <Text variant="caption" weight="semibold" color="primary" align="center">
+            {t(labelKey)}
+          </Text>
+        </Touchable>
       ))}
     </View>
   );

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { BrandHeader } from '@/components/brand/brand-header';
 import { ResponderCard } from '@/components/responder/responder-card';
@@ -15,9 +15,16 @@ import { HomeNotice } from './home-notice';
 const BUTTON_MIN_SIZE = 208;
 const BUTTON_MAX_SIZE = 320;
 const BUTTON_MARGIN = 8;
+/** The share of the window's height that the button keeps, however much text stands below it. */
+const BUTTON_HEIGHT_RATIO = 0.34;
 
 export function HomeScreen(): ReactElement {
-  const [buttonSize, setButtonSize] = useState(BUTTON_MIN_SIZE);
+  const { height } = useWindowDimensions();
+  const reservedSize = Math.min(
+    Math.max(BUTTON_HEIGHT_RATIO * height, BUTTON_MIN_SIZE),
+    BUTTON_MAX_SIZE,
+  );
+  const [buttonSize, setButtonSize] = useState(reservedSize);
   const { isLandscapePhone } = useWindowLayout();
   useFixOnFocus();
 
@@ -44,7 +51,7 @@ export function HomeScreen(): ReactElement {
         {isLandscapePhone ? null : header}
         <View
           className="shrink-0 grow items-center justify-center"
-          style={{ flexBasis: BUTTON_MIN_SIZE + 2 * BUTTON_MARGIN }}
+          style={{ flexBasis: reservedSize + 2 * BUTTON_MARGIN }}
           onLayout={fitButton}
         >
           <EmergencyButton size={buttonSize} />

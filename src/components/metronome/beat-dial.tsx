@@ -8,6 +8,7 @@ import { movePoint } from '@/components/illustrations/parts/geometry';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useTheme } from '@/hooks/use-theme';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { COMPRESSIONS_PER_CYCLE, type MetronomeState } from '@/stores/metronome';
 
 const PULSE_DURATION_MS = 420;
@@ -60,10 +61,11 @@ function DotRing({ mode, compressionCount }: BeatDialProps): ReactElement {
 /** Hidden from screen readers: the sound and the haptics carry the beat. */
 export function BeatDial(props: BeatDialProps): ReactElement {
   const { mode, phase, compressionCount } = props;
-  const { colors, fontScale, prefersReducedMotion } = useTheme();
+  const { colors, prefersReducedMotion } = useTheme();
   const { width, height } = useWindowDimensions();
+  const { isShort } = useWindowLayout();
   const pulse = usePulse(compressionCount);
-  const size = Math.min(0.8 * width, (0.38 * height) / Math.max(1, fontScale));
+  const size = Math.min(0.8 * width, (isShort ? 0.29 : 0.38) * height);
   const discSize = 0.78 * size;
   const isCompressing = phase === 'compressions';
   const contentColor = isCompressing ? 'onPrimary' : 'primary';

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Icon } from '@/components/ui/icon';
+import { LiveRegion } from '@/components/ui/live-region';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDeliveryStatus } from '@/hooks/use-delivery-status';
@@ -42,16 +43,16 @@ function ArrivalConfirmation(): ReactElement {
   const label = useTranslation().t('navigate.arrived');
   useAnnouncement(label);
   return (
-    <View
+    <LiveRegion
       role="alert"
-      aria-live="polite"
+
       className="min-h-14 flex-row items-center justify-center gap-2 rounded-xl bg-successSurface px-1 py-2"
     >
       <Icon as={CircleCheck} color="successContent" size={20} />
       <Text variant="label" color="successContent">
         {label}
       </Text>
-    </View>
+    </LiveRegion>
   );
 }
 

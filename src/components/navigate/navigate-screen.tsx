@@ -34,6 +34,7 @@ function ActiveAcceptance({ offer }: { offer: AcceptedOffer }): ReactElement {
       layout="fill"
       banner={<NextOfferStrip currentOffer={offer} />}
       footer={<AcceptanceActions offer={offer} />}
+      isFooterOneRow
     >
       <View className="absolute start-2 top-2 z-10 rounded-full bg-card">
         <IconButton

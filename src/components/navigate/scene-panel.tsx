@@ -8,6 +8,7 @@ import { FalseAlarmReport } from '@/components/responder/false-alarm-report';
 import { TravelFigures } from '@/components/responder/travel-figures';
 import { TestBadge } from '@/components/test-mode/test-badge';
 import { Card } from '@/components/ui/card';
+import { LiveRegion } from '@/components/ui/live-region';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -30,7 +31,7 @@ function ReporterCard({ offer: { scene, view } }: { offer: AcceptedOffer }): Rea
 
   return (
     <Card className="gap-0 p-0">
-      <View aria-live="polite">
+      <LiveRegion>
         {note ? (
           <View className="border-b border-outline px-4 py-3">
             <Text variant="caption" color="muted">
@@ -39,7 +40,7 @@ function ReporterCard({ offer: { scene, view } }: { offer: AcceptedOffer }): Rea
             <Text variant="heading">{note}</Text>
           </View>
         ) : null}
-      </View>
+      </LiveRegion>
       <Row
         icon={MapPin}
         label={name ? t('navigate.caller', { name }) : positionLabel}
@@ -62,7 +63,7 @@ export function ScenePanel({ offer }: { offer: AcceptedOffer }): ReactElement {
         <View className="w-full max-w-column gap-3 self-center px-4 py-3">
           {isNarrow && testBadge ? <View className="flex-row">{testBadge}</View> : null}
           <TaskSummary offer={offer} />
-          <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
             <View className="shrink grow basis-52">
               <TravelFigures scene={scene} />
             </View>

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconCircle } from '@/components/ui/icon-circle';
+import { LiveRegion } from '@/components/ui/live-region';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -43,14 +44,14 @@ export function TaskSummary({ offer }: { offer: AcceptedOffer }): ReactElement {
       {isNarrow ? null : (
         <IconCircle icon={TASK_ICONS[step]} tone={offer.isTest ? 'test' : 'emergency'} size={48} />
       )}
-      <View aria-live="assertive" className="flex-1">
+      <LiveRegion aria-live="assertive" className="flex-1">
         <Text variant="title" headingLevel={1}>
           {title}
         </Text>
         <Text variant="caption" color="muted">
           {message}
         </Text>
-      </View>
+      </LiveRegion>
     </View>
   );
 }

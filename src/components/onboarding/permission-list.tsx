@@ -12,6 +12,7 @@ import { PermissionNotice } from '@/components/permissions/permission-notice';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { LiveRegion } from '@/components/ui/live-region';
 import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -35,13 +36,13 @@ function ReasonRow({ name, icon, status, children }: ReasonRowProps): ReactEleme
   const { t } = useTranslation();
   return (
     <View className="gap-1.5 p-3">
-      <View aria-live="polite" className="flex-row flex-wrap items-center gap-2">
+      <LiveRegion className="flex-row flex-wrap items-center gap-2">
         <Icon as={icon} color="muted" size={20} />
         <Text variant="label" className="grow">
           {t(`onboarding.permissions.${name}.title`)}
         </Text>
         {status}
-      </View>
+      </LiveRegion>
       <Text variant="caption" color="muted">
         {t(`onboarding.permissions.${name}.reason`)}
       </Text>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { Icon } from '@/components/ui/icon';
+import { LiveRegion } from '@/components/ui/live-region';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
@@ -59,7 +60,7 @@ export function RequestHero({ isTest }: { isTest: boolean }): ReactElement {
       ) : (
         <Icon as={icon} color={content} size={32} />
       )}
-      <View role="alert" aria-live="assertive" className="gap-1 self-stretch">
+      <LiveRegion role="alert" aria-live="assertive" className="gap-1 self-stretch">
         <Text
           variant={hasEmblem ? 'hero' : 'title'}
           color={content}
@@ -71,7 +72,7 @@ export function RequestHero({ isTest }: { isTest: boolean }): ReactElement {
         <Text color={content} align="center">
           {t(isTest ? 'request.testSummary' : 'request.realSummary')}
         </Text>
-      </View>
+      </LiveRegion>
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { KeyFigure } from '@/components/ui/key-figure';
+import { LiveRegion } from '@/components/ui/live-region';
 import { LinkRow } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
@@ -33,9 +34,9 @@ function BoundaryStepper({ boundary }: { boundary: QuietHoursBoundary }): ReactE
   useAnnouncement(time, { onlyOnChange: true });
   return (
     <View className="flex-row items-center gap-2 py-2 pe-3 ps-4">
-      <View aria-live="polite" className="flex-1">
+      <LiveRegion className="flex-1">
         <KeyFigure label={t(`responder.quietHours.${boundary}.label`)} value={time} />
-      </View>
+      </LiveRegion>
       <IconButton
         variant="filled"
         icon={Minus}

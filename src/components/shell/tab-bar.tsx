@@ -20,7 +20,7 @@ export const TABS = [
 
 /** VoiceOver ignores `tablist`, and says "tab, 1 of 4" only inside a `tabbar`. */
 const TAB_LIST_PROPS = Platform.select<ViewProps>({
-  ios: { accessibilityRole: 'tabbar' },
+  ios: { accessibilityRole: 'tabbar', collapsable: false },
   default: { role: 'tablist' },
 });
 

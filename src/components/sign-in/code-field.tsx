@@ -6,7 +6,7 @@ import { Platform, type TextInputKeyPressEvent, View } from 'react-native';
 import OtpInput from 'react-native-otp-textinput';
 
 import { FieldError } from '@/components/ui/field-error';
-import { useScalableFontSize } from '@/components/ui/font-scale-limit';
+import { useScaledFontSize } from '@/components/ui/font-scale-limit';
 import { Text, useFont } from '@/components/ui/text';
 import type { TextForm } from '@/hooks/use-text-form';
 import { useTheme } from '@/hooks/use-theme';
@@ -38,7 +38,7 @@ export function CodeField({ form }: { form: TextForm }): ReactElement {
   const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
   const font = useFont('semibold');
-  const { fontSize, maxFontSizeMultiplier } = useScalableFontSize(CELL_FONT_SIZE);
+  const fontSize = useScaledFontSize(CELL_FONT_SIZE);
   const errorId = useId();
   const inputRef = useRef<OtpInput>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -97,7 +97,7 @@ export function CodeField({ form }: { form: TextForm }): ReactElement {
           aria-label={t('signIn.code.cellLabel')}
           aria-invalid={errorMessage !== undefined}
           aria-describedby={errorMessage ? errorId : undefined}
-          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          allowFontScaling={false}
           tintColor={isFocused ? colors.content : borderColor}
           offTintColor={borderColor}
           selectionColor={colors.control}

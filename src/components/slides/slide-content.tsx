@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Picture } from '@/components/illustrations/picture';
+import { LiveRegion } from '@/components/ui/live-region';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useWindowLayout } from '@/hooks/use-window-layout';
@@ -37,14 +38,14 @@ export function SlideContent({
           <Picture>{scene}</Picture>
         </View>
       )}
-      <View aria-live="polite" className={isShort ? 'gap-1' : 'gap-2'}>
+      <LiveRegion className={isShort ? 'gap-1' : 'gap-2'}>
         <Text variant={isShort ? 'title' : 'hero'} align="center" headingLevel={2}>
           {title}
         </Text>
         <Text variant={isShort ? 'body' : 'lead'} color="muted" align="center">
           {text}
         </Text>
-      </View>
+      </LiveRegion>
       {details}
     </View>
   );

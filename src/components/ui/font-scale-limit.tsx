@@ -1,5 +1,5 @@
 import { createContext, type ReactElement, type ReactNode, use } from 'react';
-import { Platform, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme';
 import {
@@ -17,16 +17,11 @@ export function PinnedContent({ children }: { children: ReactNode }): ReactEleme
   return <FontScaleLimitContext value={scaleLimit}>{children}</FontScaleLimitContext>;
 }
 
-interface ScalableFontSize {
-  fontSize: number;
-  maxFontSizeMultiplier: number;
-}
-
-/** Phones multiply `fontSize` by the user's text size themselves. Browsers do not. */
-export function useScalableFontSize(baseSize: number, allowFontScaling = true): ScalableFontSize {
-  const { fontScale } = useTheme();
-  const scaleLimit = Math.min(use(FontScaleLimitContext), MAX_SCALED_FONT_SIZE / baseSize);
-  const maxFontSizeMultiplier = allowFontScaling ? Math.max(1, scaleLimit) : 1;
-  const browserScale = Platform.OS === 'web' ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
-  return { fontSize: baseSize * browserScale, maxFontSizeMultiplier };
+/**
+ * Use it with `allowFontScaling={false}`. The platforms' own scaling cannot be limited: browsers
+ * have none, and Android applies `maxFontSizeMultiplier` to the font size but not the line height.
+ */
+export function useScaledFontSize(baseSize: number): number {
+  const fontScale = Math.min(useTheme().fontScale, use(FontScaleLimitContext));
+  return Math.min(baseSize * fontScale, Math.max(baseSize, MAX_SCALED_FONT_SIZE));
 }

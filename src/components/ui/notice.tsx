@@ -8,6 +8,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { Icon } from './icon';
+import { LiveRegion } from './live-region';
 import { Text } from './text';
 import { type Tone, TONES } from './tones';
 import { Touchable } from './touchable';
@@ -38,7 +39,7 @@ export function Notice({
     >
       <Icon as={icon} color={content} size={title ? 22 : 20} />
       <View className="shrink grow">
-        <View role="alert" aria-live="polite">
+        <LiveRegion role="alert">
           {title ? (
             <Text variant="label" color={content}>
               {title}
@@ -49,7 +50,7 @@ export function Notice({
               {message}
             </Text>
           ) : null}
-        </View>
+        </LiveRegion>
         {action ? (
           <Touchable onPress={action.onPress} className="-mb-3 min-h-12 justify-center rounded-md">
             <Text variant="label" color={content} className="underline">

@@ -3,6 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useWindowLayout } from '@/hooks/use-window-layout';
+
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -16,8 +18,11 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, onBack, headerAction }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const { isLandscapePhone } = useWindowLayout();
   return (
-    <View className="min-h-14 w-full max-w-column flex-row items-center gap-1 self-center px-4">
+    <View
+      className={`min-h-14 w-full flex-row items-center gap-1 self-center px-4 ${isLandscapePhone ? '' : 'max-w-column'}`}
+    >
       {onBack ? (
         <View className="-ms-3">
           <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} isDirectional />

@@ -10,6 +10,7 @@ import { describeError } from '@/lib/i18n/describe-error';
 
 import { Button } from './button';
 import { IconCircle } from './icon-circle';
+import { LiveRegion } from './live-region';
 import { Spinner } from './spinner';
 import { Text } from './text';
 import type { Tone } from './tones';
@@ -37,14 +38,14 @@ export function StateView({
   return (
     <View className={`grow items-center justify-center gap-4 ${isNarrow ? 'py-2' : 'px-4 py-6'}`}>
       <IconCircle icon={icon} tone={tone} size={isNarrow ? 56 : 88} />
-      <View aria-live="polite" className="w-full max-w-96 gap-2">
+      <LiveRegion className="w-full max-w-96 gap-2">
         <Text variant="title" align="center" headingLevel={headingLevel}>
           {title}
         </Text>
         <Text color="muted" align="center">
           {message}
         </Text>
-      </View>
+      </LiveRegion>
       {action ? <Button {...action} /> : null}
     </View>
   );

@@ -5,7 +5,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { useTheme } from '@/hooks/use-theme';
 
 import { FieldError } from './field-error';
-import { useScalableFontSize } from './font-scale-limit';
+import { useScaledFontSize } from './font-scale-limit';
 import { Text, useFont } from './text';
 
 const INPUT_FONT_SIZE = 18;
@@ -39,7 +39,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, colorScheme, direction } = useTheme();
   const font = useFont('regular');
-  const { fontSize, maxFontSizeMultiplier } = useScalableFontSize(INPUT_FONT_SIZE);
+  const fontSize = useScaledFontSize(INPUT_FONT_SIZE);
   const descriptionId = useId();
   const isInvalid = errorMessage !== undefined;
   const writingDirection = isLeftToRight ? 'ltr' : direction;
@@ -53,7 +53,7 @@ export function TextField({
           aria-invalid={isInvalid}
           aria-describedby={isInvalid || hint ? descriptionId : undefined}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          allowFontScaling={false}
           placeholderTextColor={colors.muted}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           className={inputStyle({ isInvalid, isMultiline: props.multiline })}

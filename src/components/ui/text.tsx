@@ -5,7 +5,7 @@ import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 
 import { useTheme } from '@/hooks/use-theme';
 import type { ColorToken } from '@/lib/theme/colors';
 
-import { useScalableFontSize } from './font-scale-limit';
+import { useScaledFontSize } from './font-scale-limit';
 
 const FONTS = {
   regular: { fontFamily: 'Inter_400Regular', fontWeight: '400' },
@@ -23,6 +23,9 @@ const VARIANTS = {
   label: { size: 16, lineHeightRatio: 24 / 16, weight: 'semibold' },
   caption: { size: 14, lineHeightRatio: 20 / 14, weight: 'regular' },
 } as const;
+
+/** Phones clip the marks above and below Arabic letters in a tighter line. */
+const MIN_ARABIC_LINE_HEIGHT_RATIO = 1.4;
 
 const textStyle = tva({
   base: 'shrink web:[overflow-wrap:anywhere]',
@@ -69,15 +72,20 @@ export function Text({
   align = 'start',
   headingLevel,
   language,
+  allowFontScaling = true,
   className,
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, direction } = useTheme();
   const font = useFont(weight);
   const textAlign = useTextAlign(align);
-  const { fontSize, maxFontSizeMultiplier } = useScalableFontSize(size, props.allowFontScaling);
-  const lineHeight = Math.round(fontSize * VARIANTS[variant].lineHeightRatio);
+  const scaledSize = useScaledFontSize(size);
+  const fontSize = allowFontScaling ? scaledSize : size;
+  const minLineHeightRatio = direction === 'rtl' ? MIN_ARABIC_LINE_HEIGHT_RATIO : 1;
+  const lineHeight = Math.round(
+    fontSize * Math.max(VARIANTS[variant].lineHeightRatio, minLineHeightRatio),
+  );
   const isCentered = align === 'center';
   const platformProps = Platform.select<object>({
     // React Native maps `aria-live` for a View, but not for a Text.
@@ -89,7 +97,8 @@ export function Text({
     <NativeText
       role={headingLevel === undefined ? undefined : 'heading'}
       aria-level={headingLevel}
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      // `fontSize` already includes the user's text size.
+      allowFontScaling={false}
       // Both avoid a single word on the last line.
       lineBreakStrategyIOS="standard"
       textBreakStrategy={isCentered ? 'balanced' : 'highQuality'}
