@@ -2,7 +2,7 @@ import { MINUTE_MS } from './duration';
 import { type Coordinates, formatCoordinates, formatDegrees } from './geo';
 import { CURRENT_FIX_MAX_AGE_MS } from './limits';
 
-export interface ReportedPosition extends Coordinates {
+interface ReportedPosition extends Coordinates {
   accuracyM: number | null;
   fixAgeMs: number;
 }

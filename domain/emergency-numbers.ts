@@ -1,10 +1,10 @@
 import table from './emergency-numbers.json';
 
 /** A restriction on who can text the emergency service, shown with the message status. */
-export type SmsCondition =
+type SmsCondition =
   'cannotCall' | 'cannotCallIrishSim' | 'localCoverage' | 'noraApp' | 'registration';
 
-export interface EmergencyNumber {
+interface EmergencyNumber {
   /** ISO 3166-1 alpha-2 code. */
   country: string;
   /** The number for an ambulance, from a mobile phone. */

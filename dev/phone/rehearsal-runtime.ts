@@ -5,7 +5,7 @@ import type { Services } from '@/services/services';
 import { createRuntime, type Runtime } from '@/stores/runtime';
 
 import type { PhoneConditions, Role } from '../protocol';
-import { INITIAL_CONDITIONS } from '../rehearsal/places';
+import { INITIAL_CONDITIONS } from '../rehearsal/position-options';
 import type { HostWindow } from './host-window';
 import type { Overlay } from './overlay';
 import { createRehearsalNotifier, createRehearsalStorage } from './rehearsal-device';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { type Role, TEST_ACCOUNTS } from '../protocol';
-import { PLACES } from './places';
+import { POSITION_OPTIONS } from './position-options';
 import type { Rehearsal } from './rehearsal';
 
 interface PhoneProps {
@@ -39,14 +39,14 @@ function ConditionControls({ rehearsal, role }: PhoneProps): ReactElement {
         <MapPin size={18} />
         <select
           aria-label="Position"
-          value={PLACES.findIndex((place) => place.position === position)}
+          value={POSITION_OPTIONS.findIndex((option) => option.position === position)}
           onChange={({ target }) =>
             rehearsal.updateConditions(role, {
-              position: PLACES[target.selectedIndex]?.position ?? null,
+              position: POSITION_OPTIONS[target.selectedIndex]?.position ?? null,
             })
           }
         >
-          {PLACES.map(({ label }, index) => (
+          {POSITION_OPTIONS.map(({ label }, index) => (
             <option key={label} value={index}>
               {label}
             </option>

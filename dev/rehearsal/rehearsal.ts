@@ -12,7 +12,7 @@ import {
   ROLES,
   type ServerActivity,
 } from '../protocol';
-import { INITIAL_CONDITIONS } from './places';
+import { INITIAL_CONDITIONS } from './position-options';
 
 const RECONNECT_DELAY_MS = 2 * SECOND_MS;
 const MAX_LOG_ENTRIES = 200;

@@ -2,7 +2,7 @@ import { type ServerEvent, serverEventSchema } from '@nearhand/domain/contract/a
 
 import type { Backend } from './backend';
 
-export interface EventStream {
+interface EventStream {
   /** The next event, or undefined once the server has closed the stream. */
   readEvent(): Promise<ServerEvent | undefined>;
   /** Skips to the next event of `kind`. */

@@ -6,7 +6,7 @@ import type { Fix, LocationAccess } from '@/services/location';
 import type { LocalNotification, NotificationAccess } from '@/services/notifier';
 
 /** How a fake call behaves. A number answers after that many milliseconds. */
-export type Behavior = 'succeed' | 'fail' | 'hang' | number;
+type Behavior = 'succeed' | 'fail' | 'hang' | number;
 
 export async function applyBehavior(behavior: Behavior, clock: Clock) {
   if (behavior === 'fail') throw new Error('Injected failure.');

@@ -22,7 +22,7 @@ interface FakeServerOptions {
   gateways?: Profile['gateways'];
 }
 
-export interface FakeUser {
+interface FakeUser {
   token: string;
   /** The profile when the user was created. */
   profile: Profile;

@@ -61,7 +61,7 @@ export interface OpenStream {
   close(): void;
 }
 
-export interface SentMail {
+interface SentMail {
   to: string;
   code: string;
   language: Language;

@@ -11,7 +11,7 @@ const moveFromCenter = (distanceM: number): Coordinates =>
 const VOLUNTEER_POSITION = moveFromCenter(1000);
 
 /** The options of the position picker. */
-export const PLACES: { label: string; position: Coordinates | null }[] = [
+export const POSITION_OPTIONS: { label: string; position: Coordinates | null }[] = [
   { label: 'Berlin, centre', position: BERLIN_CENTER },
   { label: 'Berlin, 200 m away', position: moveFromCenter(200) },
   { label: 'Berlin, 1 km away', position: VOLUNTEER_POSITION },
