@@ -1,14 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useRuntime } from './use-runtime';
 
 /** The device's time, updated every `intervalMs` and when frozen timers resume. */
-export function useNow(intervalMs: number): number {
+export function useNow(intervalMs: number, { isPaused = false } = {}): number {
   const { clock, lifecycle } = useRuntime().services;
   const [now, setNow] = useState(() => clock.now());
+  const getRemainingMs = useEffectEvent(() => Math.max(0, now + intervalMs - clock.now()));
 
   useEffect(() => {
-    let cancelTimer = clock.setTimer(intervalMs, updateTime);
+    if (isPaused) return undefined;
+    let cancelTimer = clock.setTimer(getRemainingMs(), updateTime);
     function updateTime(): void {
       cancelTimer();
       cancelTimer = clock.setTimer(intervalMs, updateTime);
@@ -19,7 +21,7 @@ export function useNow(intervalMs: number): number {
       cancelTimer();
       unsubscribe();
     };
-  }, [clock, intervalMs, lifecycle]);
+  }, [clock, intervalMs, isPaused, lifecycle]);
 
   return now;
 }

@@ -7,7 +7,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -33,7 +33,10 @@ interface ResponderRowProps {
   incident: Pick<ReporterView, 'isTest' | 'status'>;
 }
 
-export function ResponderRow({ responder, incident }: ResponderRowProps): ReactElement {
+export const ResponderRow = memo(function ResponderRow({
+  responder,
+  incident,
+}: ResponderRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const { isNarrow } = useWindowLayout();
@@ -74,4 +77,4 @@ export function ResponderRow({ responder, incident }: ResponderRowProps): ReactE
       </View>
     </View>
   );
-}
+});

@@ -1,4 +1,11 @@
-import { type ComponentType, createContext, type ReactElement, type ReactNode, use } from 'react';
+import {
+  type ComponentType,
+  createContext,
+  memo,
+  type ReactElement,
+  type ReactNode,
+  use,
+} from 'react';
 
 import { ChunkFallbackScreen } from './chunk-fallback-screen.web';
 import { type ScreenChunk, type Screens, useScreenChunk } from './use-screen-chunk.web';
@@ -12,7 +19,7 @@ export function DeferredScreenProvider({ children }: { children: ReactNode }): R
 
 /** Not `React.lazy`, which suspends for 300 ms even if the chunk has loaded, and cannot retry. */
 export function getDeferredScreen(name: keyof Screens): ComponentType {
-  return function DeferredScreen(): ReactElement {
+  return memo(function DeferredScreen(): ReactElement {
     const chunk = use(ScreenChunkContext);
     if (chunk === null) throw new Error(`${name} must be inside a DeferredScreenProvider.`);
     if (chunk.screens === null) {
@@ -20,5 +27,5 @@ export function getDeferredScreen(name: keyof Screens): ComponentType {
     }
     const LoadedScreen = chunk.screens[name];
     return <LoadedScreen />;
-  };
+  });
 }

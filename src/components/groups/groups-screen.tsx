@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,6 +10,7 @@ import {
 } from '@/components/ui/query-states';
 import { Text } from '@/components/ui/text';
 import { VirtualList } from '@/components/ui/virtual-list';
+import { useIsScreenOpen } from '@/hooks/use-is-screen-open';
 import { useProfile } from '@/hooks/use-profile';
 
 import { EndMembershipSheet } from './end-membership-sheet';
@@ -24,10 +25,10 @@ import { JoinForm } from './join-form';
 import { OwnGroupCard } from './own-group-card';
 import { useGroupsQuery } from './use-groups';
 
-export function GroupsScreen(): ReactElement {
+function GroupsContent({ isOpen }: { isOpen: boolean }): ReactElement {
   const { t } = useTranslation();
   const userId = useProfile()?.id;
-  const query = useGroupsQuery();
+  const query = useGroupsQuery(isOpen);
   const groups = query.data;
   const [membershipToEnd, setMembershipToEnd] = useState<Membership | null>(null);
 
@@ -75,4 +76,9 @@ export function GroupsScreen(): ReactElement {
       ) : null}
     </TabScreen>
   );
+}
+
+export function GroupsScreen(): ReactElement {
+  const isOpen = useIsScreenOpen('/groups');
+  return useMemo(() => <GroupsContent isOpen={isOpen} />, [isOpen]);
 }

@@ -1,16 +1,19 @@
 import type { Groups, JoinedGroup } from '@nearhand/domain/contract/groups';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { ignoreNotFound } from '@/api/api-error';
 import { useRuntime } from '@/hooks/use-runtime';
-import { useScreenQuery } from '@/hooks/use-screen-query';
 
 import type { Membership } from './group-list-items';
 
 const GROUPS_QUERY_KEY = ['groups'];
 
-export function useGroupsQuery(): UseQueryResult<Groups> {
-  return useScreenQuery('/groups', GROUPS_QUERY_KEY, useRuntime().api.groups.listGroups);
+export function useGroupsQuery(isScreenOpen: boolean): UseQueryResult<Groups> {
+  return useQuery({
+    queryKey: GROUPS_QUERY_KEY,
+    queryFn: useRuntime().api.groups.listGroups,
+    subscribed: isScreenOpen,
+  });
 }
 
 interface GroupActions {

@@ -1,7 +1,7 @@
 import type { HistoryEntry } from '@nearhand/domain/contract/history';
 import { MINUTE_MS } from '@nearhand/domain/duration';
 import Clock from 'lucide-react-native/icons/clock';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,15 +15,16 @@ import {
 import { StateView } from '@/components/ui/state-view';
 import { Text } from '@/components/ui/text';
 import { VirtualList } from '@/components/ui/virtual-list';
+import { useIsScreenOpen } from '@/hooks/use-is-screen-open';
 import { useNow } from '@/hooks/use-now';
 
 import { HistoryCard } from './history-card';
 import { useEntryDeletion, useHistoryQuery } from './use-history';
 
-export function HistoryScreen(): ReactElement {
+function HistoryContent({ isOpen }: { isOpen: boolean }): ReactElement {
   const { t } = useTranslation();
-  const now = useNow(MINUTE_MS);
-  const query = useHistoryQuery();
+  const now = useNow(MINUTE_MS, { isPaused: !isOpen });
+  const query = useHistoryQuery(isOpen);
   const entries = query.data?.entries;
   const deleteEntry = useEntryDeletion();
   const [entryToDelete, setEntryToDelete] = useState<HistoryEntry | null>(null);
@@ -87,4 +88,9 @@ export function HistoryScreen(): ReactElement {
       ) : null}
     </>
   );
+}
+
+export function HistoryScreen(): ReactElement {
+  const isOpen = useIsScreenOpen('/history');
+  return useMemo(() => <HistoryContent isOpen={isOpen} />, [isOpen]);
 }

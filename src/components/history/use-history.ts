@@ -1,12 +1,12 @@
 import type { ServerEvent } from '@nearhand/domain/contract/alerts';
 import type { History } from '@nearhand/domain/contract/history';
 import type { ReporterView } from '@nearhand/domain/contract/incident-views';
-import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
+import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { ignoreNotFound } from '@/api/api-error';
+import { useIsScreenOpen } from '@/hooks/use-is-screen-open';
 import { useRuntime } from '@/hooks/use-runtime';
-import { useScreenQuery } from '@/hooks/use-screen-query';
 
 const HISTORY_QUERY_KEY = ['history'];
 
@@ -21,8 +21,12 @@ function useIncidentUpdates(queryKey: QueryKey, incidentIds: string[]): void {
   useEffect(() => connection.onServerEvent((event) => handleEvent(event)), [connection]);
 }
 
-export function useHistoryQuery(): UseQueryResult<History> {
-  const query = useScreenQuery('/history', HISTORY_QUERY_KEY, useRuntime().api.history.listEntries);
+export function useHistoryQuery(isScreenOpen: boolean): UseQueryResult<History> {
+  const query = useQuery({
+    queryKey: HISTORY_QUERY_KEY,
+    queryFn: useRuntime().api.history.listEntries,
+    subscribed: isScreenOpen,
+  });
   useIncidentUpdates(HISTORY_QUERY_KEY, query.data?.entries.map(({ id }) => id) ?? []);
   return query;
 }
@@ -31,9 +35,11 @@ export function useDrillQuery(incidentId: string): UseQueryResult<ReporterView> 
   const { api } = useRuntime();
   const queryKey = ['drill', incidentId];
   useIncidentUpdates(queryKey, [incidentId]);
-  return useScreenQuery(`/drill/${incidentId}`, queryKey, () =>
-    api.incidents.getReporterView(incidentId),
-  );
+  return useQuery({
+    queryKey,
+    queryFn: () => api.incidents.getReporterView(incidentId),
+    subscribed: useIsScreenOpen(`/drill/${incidentId}`),
+  });
 }
 
 /** Returns a function that deletes an entry on the server, then from the list on screen. */
