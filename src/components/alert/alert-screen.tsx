@@ -1,5 +1,5 @@
 import { router, useFocusEffect } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TestBanner } from '@/components/test-mode/test-banner';
@@ -30,6 +30,8 @@ function RunningAlertScreen({ alert }: { alert: RunningAlert }): ReactElement {
   const { t } = useTranslation();
   const isSignedIn = useEntryStage() === 'signedIn';
   const isTest = isTestAlarm(alert);
+  // The first frame has only the call, because the upload cannot start until it has rendered.
+  const showsDetails = useDeferredValue(true, false);
   useScreenAwake();
   return (
     <Screen
@@ -39,17 +41,25 @@ function RunningAlertScreen({ alert }: { alert: RunningAlert }): ReactElement {
     >
       <CallCard alert={alert} />
       <AlertNotice alert={alert} />
-      <PositionCard alert={alert} />
-      <VolunteersCard alert={alert} />
-      <SceneActions alert={alert} />
-      <MessageRow alert={alert} />
-      <EndActions />
+      {showsDetails ? (
+        <>
+          <PositionCard alert={alert} />
+          <VolunteersCard alert={alert} />
+          <SceneActions alert={alert} />
+          <MessageRow alert={alert} />
+          <EndActions />
+        </>
+      ) : null}
     </Screen>
   );
 }
 
 /** Leaving this screen never ends the alert: it lives in the store, and every tab leads back. */
 export function AlertScreen(): ReactElement {
-  const alert = useRunningAlert();
-  return alert === null ? <HomeRedirect /> : <RunningAlertScreen key={alert.id} alert={alert} />;
+  // Deferred, or each step before the upload and the dialer would wait for a render.
+  const alert = useDeferredValue(useRunningAlert());
+  return useMemo(
+    () => (alert === null ? <HomeRedirect /> : <RunningAlertScreen key={alert.id} alert={alert} />),
+    [alert],
+  );
 }
