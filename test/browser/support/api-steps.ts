@@ -5,12 +5,16 @@ import type { Coordinates } from '@nearhand/domain/geo';
 
 import type { User } from './test-backend';
 
-/** Raises a real alert in Germany, and resolves with its id. */
-export async function createIncident(reporter: User, position: Coordinates): Promise<string> {
+/** Raises an alert in Germany, and resolves with its id. */
+export async function createIncident(
+  reporter: User,
+  position: Coordinates,
+  { isTest = false } = {},
+): Promise<string> {
   const id = randomUUID();
   await reporter.request('POST', '/incidents', {
     id,
-    isTest: false,
+    isTest,
     ...position,
     accuracyM: 10,
     country: 'DE',

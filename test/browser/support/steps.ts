@@ -85,3 +85,14 @@ export async function acceptRequest(
   await phone.getButton('Accept').click();
   await expect(phone.getHeading(expectedTask)).toBeVisible();
 }
+
+/** Makes every screen with a text field throw while it renders. */
+export async function breakTextFields(phone: Phone): Promise<void> {
+  await phone.page.evaluate(() => {
+    const createElement = document.createElement.bind(document);
+    document.createElement = (tagName: string) => {
+      if (tagName === 'input') throw new Error('Injected render error');
+      return createElement(tagName);
+    };
+  });
+}

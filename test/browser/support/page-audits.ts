@@ -1,0 +1,66 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Locator, Page } from '@playwright/test';
+
+const WCAG_22_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const MIN_TARGET_SIZE = 44;
+const CONTROL_SELECTOR = 'a, button, input, textarea, [role=radio], [role=switch], [role=tab]';
+
+export async function listAxeViolations(page: Page): Promise<string[]> {
+  // The default mode opens another page for each run, which only cross-origin frames need.
+  const axe = new AxeBuilder({ page }).setLegacyMode();
+  const { violations } = await axe
+    .options({ resultTypes: ['violations'] })
+    .withTags(WCAG_22_AA_TAGS)
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
+  );
+}
+
+/** The names of the controls that are too small for a thumb. */
+export function listSmallTargets(page: Page): Promise<string[]> {
+  return page
+    .locator(CONTROL_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll(
+      (controls: HTMLElement[], minSize) =>
+        controls
+          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+          .map((control) => control.ariaLabel ?? control.innerText),
+      MIN_TARGET_SIZE,
+    );
+}
+
+/** The texts and controls that reach past the left or right edge of the window. */
+export function listHorizontalOverflows(page: Page): Promise<string[]> {
+  return page
+    .getByRole('main')
+    .or(page.getByRole('navigation'))
+    .locator(`[dir], ${CONTROL_SELECTOR}`)
+    .evaluateAll((elements: HTMLElement[]) =>
+      elements
+        .filter((element) => {
+          const { left, right } = element.getBoundingClientRect();
+          return Math.round(left) < 0 || Math.round(right) > window.innerWidth;
+        })
+        .map((element) => element.ariaLabel ?? element.innerText),
+    );
+}
+
+/** The characters of an element's text as they appear on screen, from left to right. */
+export function readLeftToRight(text: Locator): Promise<string> {
+  return text.evaluate((element) => {
+    const textNode = element.firstChild as Text;
+    const glyphs = textNode.data.split('').map((character, index) => {
+      const range = new Range();
+      range.setStart(textNode, index);
+      range.setEnd(textNode, index + 1);
+      return { character, bounds: range.getBoundingClientRect() };
+    });
+    return glyphs
+      .filter(({ bounds }) => bounds.width > 0)
+      .sort((first, second) => first.bounds.left - second.bounds.left)
+      .map(({ character }) => character)
+      .join('');
+  });
+}
