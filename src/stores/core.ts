@@ -6,6 +6,7 @@ import type { Services } from '@/services/services';
 
 import { type ConnectionStore, createConnectionStore } from './connection';
 import { type CountryStore, createCountryStore } from './country';
+import { type CountryOverrideStore, createCountryOverrideStore } from './country-override';
 import { createDeferral, type Deferral } from './deferral';
 import { createLanguageStore, type LanguageStore } from './language';
 import { createPermissionsStore, type PermissionsStore } from './permissions';
@@ -20,6 +21,7 @@ export interface Core {
   api: Api;
   connection: ConnectionStore;
   country: CountryStore;
+  countryOverride: CountryOverrideStore;
   /** For the two things that open unasked: the message composer, and an offer's screen. */
   deferrals: { composer: Deferral; offers: Deferral };
   language: LanguageStore;
@@ -57,11 +59,13 @@ export function createCore(services: Services): Core {
   const session = createSessionStore(services, api, tokenCache);
   const preferences = createPreferencesStore(services, session);
   const connection = createConnectionStore(services, { api, session });
+  const countryOverride = createCountryOverrideStore(services, { connection, session });
   const position = createPositionStore(services, { connection, session });
   return {
     api,
     connection,
-    country: createCountryStore(services, { api, session, position }),
+    country: createCountryStore(services, { api, countryOverride, position, session }),
+    countryOverride,
     deferrals: { composer: createDeferral(), offers: createDeferral() },
     language: createLanguageStore(services, preferences),
     permissions: createPermissionsStore(services),

@@ -8,6 +8,7 @@ import { runOnForeground } from '@/services/lifecycle';
 import { runSafely } from '@/services/logger';
 import type { Borders, Services } from '@/services/services';
 
+import type { CountryOverrideStore } from './country-override';
 import type { PositionStore } from './position';
 import type { SessionStore } from './session';
 
@@ -28,9 +29,16 @@ export interface CountryStore {
   resolveWithNearby(nearbyCountries: string[]): CountryResolution;
 }
 
+interface CountryDependencies {
+  api: Api;
+  countryOverride: CountryOverrideStore;
+  position: PositionStore;
+  session: SessionStore;
+}
+
 export function createCountryStore(
   services: Services,
-  { api, session, position }: { api: Api; session: SessionStore; position: PositionStore },
+  { api, countryOverride, position, session }: CountryDependencies,
 ): CountryStore {
   const { lifecycle, locale, logger, network } = services;
   let borders: Borders | undefined;
@@ -46,7 +54,7 @@ export function createCountryStore(
     resolveCountry({ override, nearbyCountries, region: locale.getRegion(), ip: ipCountry });
 
   const resolveWithNearby = (nearbyCountries: string[]): CountryResolution =>
-    resolveWithOverride(session.getProfile()?.countryOverride ?? null, nearbyCountries);
+    resolveWithOverride(countryOverride.getOverride(), nearbyCountries);
 
   // No timer expires the fix: while the app stays open, its country is the best guess there is,
   // and the number on the button stays the number that a hold dials.
@@ -80,6 +88,7 @@ export function createCountryStore(
     });
   }
 
+  countryOverride.state.subscribe(updateState);
   position.state.subscribe(updateState);
   session.state.subscribe(updateState);
   runOnForeground(lifecycle, refreshCountry);

@@ -7,7 +7,6 @@ import { useStore } from 'zustand';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { RadioRow } from '@/components/ui/radio-row';
-import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -15,7 +14,6 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 
 export interface SelectionProps {
   isSelected: boolean;
-  isSaving: boolean;
   onSelect: () => void;
 }
 
@@ -26,19 +24,14 @@ interface CountryOptionRowProps extends SelectionProps {
   country: string | null;
 }
 
-export function CountryOptionRow({
-  country,
-  isSaving,
-  ...row
-}: CountryOptionRowProps): ReactElement {
+export function CountryOptionRow({ country, ...row }: CountryOptionRowProps): ReactElement {
   const { isNarrow } = useWindowLayout();
   const number = getAmbulanceNumber(country);
-  const spinner = isSaving ? <Spinner /> : null;
   if (isNarrow) {
     const description = `${number}\n${row.description ?? ''}`.trim();
-    return <RadioRow {...row} description={description} trailing={spinner} />;
+    return <RadioRow {...row} description={description} />;
   }
-  return <RadioRow {...row} trailing={spinner ?? <Text color="muted">{number}</Text>} />;
+  return <RadioRow {...row} trailing={<Text color="muted">{number}</Text>} />;
 }
 
 export function AutomaticOptionRow(selection: SelectionProps): ReactElement {

@@ -1,5 +1,4 @@
 import { EMERGENCY_NUMBERS } from '@nearhand/domain/emergency-numbers';
-import { useMutation } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,20 +6,16 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { PinnedContent } from '@/components/ui/font-scale-limit';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { StateView } from '@/components/ui/state-view';
 import { TextField } from '@/components/ui/text-field';
 import { VirtualList } from '@/components/ui/virtual-list';
 import { useFixOnFocus } from '@/hooks/use-fix-on-focus';
-import { useProfile } from '@/hooks/use-profile';
 import { useRuntime } from '@/hooks/use-runtime';
-import { describeError } from '@/lib/i18n/describe-error';
 import { navigateBack } from '@/lib/navigation';
 
 import { AutomaticOptionRow, CountryOptionRow, type SelectionProps } from './country-option-rows';
 import { type CountryOption, searchCountries } from './country-search';
-import { useSaveAndLeave } from './use-save-and-leave';
 
 /** `selectedCountry`, then the others in the alphabetical order of the language on screen. */
 function useCountryOptions(selectedCountry: string | null): CountryOption[] {
@@ -40,21 +35,20 @@ function useCountryOptions(selectedCountry: string | null): CountryOption[] {
 
 export function CountryScreen(): ReactElement {
   const { t } = useTranslation();
-  const override = useProfile()?.countryOverride ?? null;
+  const runtime = useRuntime();
+  const override = useStore(runtime.country.state, ({ resolved }) =>
+    resolved.source === 'override' ? resolved.country : null,
+  );
   const options = useCountryOptions(override);
   const [query, setQuery] = useState('');
-  const saveAndLeave = useSaveAndLeave();
-  const save = useMutation({
-    mutationFn: (countryOverride: string | null) => saveAndLeave({ countryOverride }),
-  });
   useFixOnFocus();
 
   function getSelectionProps(country: string | null): SelectionProps {
     return {
       isSelected: country === override,
-      isSaving: save.isPending && country === save.variables,
       onSelect() {
-        if (!save.isPending) save.mutate(country);
+        runtime.countryOverride.setOverride(country);
+        navigateBack();
       },
     };
   }
@@ -72,12 +66,6 @@ export function CountryScreen(): ReactElement {
             clearButtonMode="while-editing"
             enterKeyHint="search"
           />
-          {save.isError ? (
-            <Notice
-              title={t('settings.country.saveFailed')}
-              message={describeError(t, save.error)}
-            />
-          ) : null}
         </PinnedContent>
       </View>
       {/* Remounting scrolls each new result list to its best match. */}

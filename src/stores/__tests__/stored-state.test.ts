@@ -7,6 +7,7 @@ import sample from './stored-state-v1.json';
 const STATE_READERS = {
   alert: ({ alert }) => alert.state.getState(),
   'alert-ends': ({ alert }) => alert.endQueueState.getState(),
+  'country-override': ({ countryOverride }) => countryOverride.state.getState(),
   donations: ({ donations }) => donations.state.getState(),
   mode: ({ mode }) => mode.state.getState(),
   offers: ({ responder }) => responder.state.getState(),

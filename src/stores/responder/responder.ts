@@ -45,6 +45,10 @@ export function createResponderStore(core: Core, alertStore: AlertStore): Respon
   runWhenReachable(core, outbox.flushEntries);
   connection.onServerEvent(createServerEventHandler(core, { repository, quietTime }));
   session.onSignOut(() => repository.deleteRecords(Infinity));
+  // A delivered answer changes History.
+  outbox.state.subscribe(({ entries }, previous) => {
+    if (entries.length < previous.entries.length) void core.queryClient.invalidateQueries();
+  });
 
   /** A real alert requires a position, so it takes the one that matched, whatever its age. */
   function getAcceptPosition({ isTest }: OpenOffer): Coordinates | null {

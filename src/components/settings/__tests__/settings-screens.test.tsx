@@ -122,15 +122,14 @@ describe('the country', () => {
     expect(storedUser.countryOverride).toBeNull();
   });
 
-  it('stays unchanged when the save fails', async () => {
+  it('can be chosen without a connection', async () => {
     const { phone } = await openSettings();
     phone.device.behaviors.request = 'fail';
 
     await pressButton('Country');
     await pressControl('radio', 'Afghanistan');
 
-    expect(screen.getByText('The country was not saved')).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: 'Automatic' })).toBeChecked();
+    expect(screen.getByText(/Afghanistan .*Chosen by you/)).toBeOnTheScreen();
   });
 });
 

@@ -114,6 +114,17 @@ describe('a list from the server', () => {
     expect(phone.device.requests.map(({ path }) => path)).toContain('/history');
   });
 
+  it('shows a decline once it is delivered', async () => {
+    const { clock, phone, raiseIncident } = await createResponderScenario();
+    await renderApp(phone, '/history');
+    await act(() => raiseIncident());
+    await act(() => clock.advance(SECOND_MS));
+
+    await pressButton('Decline');
+
+    expect(screen.getByText('You declined')).toBeOnTheScreen();
+  });
+
   it('is refetched when its tab is selected again', async () => {
     const { phone } = await createResponderScenario();
     await renderApp(phone, '/history');
