@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useMemo, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
