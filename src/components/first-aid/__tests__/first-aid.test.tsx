@@ -33,7 +33,7 @@ describe('first aid', () => {
     [
       'adult-cpr',
       [
-        /is safe/,
+        /Look for danger/,
         /on speaker/,
         /Gasping.*drowning, give 5 breaths/,
         /lower half of the breastbone/,
@@ -44,7 +44,7 @@ describe('first aid', () => {
     [
       'child-cpr',
       [
-        /is safe/,
+        /Look for danger/,
         /on speaker/,
         /Gasping/,
         /5 breaths first/,
@@ -55,7 +55,7 @@ describe('first aid', () => {
     [
       'infant-cpr',
       [
-        /is safe/,
+        /Look for danger/,
         /on speaker/,
         /Gasping/,
         /5 breaths first/,
