@@ -30,8 +30,6 @@ function RunningAlertScreen({ alert }: { alert: RunningAlert }): ReactElement {
   const { t } = useTranslation();
   const isSignedIn = useEntryStage() === 'signedIn';
   const isTest = isTestAlarm(alert);
-  // The first frame has only the call, because the upload cannot start until it has rendered.
-  const showsDetails = useDeferredValue(true, false);
   useScreenAwake();
   return (
     <Screen
@@ -41,15 +39,11 @@ function RunningAlertScreen({ alert }: { alert: RunningAlert }): ReactElement {
     >
       <CallCard alert={alert} />
       <AlertNotice alert={alert} />
-      {showsDetails ? (
-        <>
-          <PositionCard alert={alert} />
-          <VolunteersCard alert={alert} />
-          <SceneActions alert={alert} />
-          <MessageRow alert={alert} />
-          <EndActions />
-        </>
-      ) : null}
+      <PositionCard alert={alert} />
+      <VolunteersCard alert={alert} />
+      <SceneActions alert={alert} />
+      <MessageRow alert={alert} />
+      <EndActions />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, startTransition, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -11,11 +11,21 @@ import { useRuntime } from '@/hooks/use-runtime';
 import { EmergencyButtonFace } from './emergency-button-face';
 import { HoldButton } from './hold-button';
 
+/** Navigates in a later task, so that the upload does not wait for the screen's first render. */
+function useOpenAlertScreen(): () => void {
+  const [requestCount, setRequestCount] = useState(0);
+  useEffect(() => {
+    if (requestCount > 0) router.navigate('/alert');
+  }, [requestCount]);
+  return () => startTransition(() => setRequestCount((count) => count + 1));
+}
+
 export function EmergencyButton({ size }: { size: number }): ReactElement {
   const { t } = useTranslation();
   const { alert, position } = useRuntime();
   const { formatLeftToRight } = useFormatters();
   const { isTest, number } = useCallTarget();
+  const openAlertScreen = useOpenAlertScreen();
   const [openSheet, setOpenSheet] = useState<'confirmation' | 'testNumber' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   useDeferral('offers', openSheet === 'confirmation');
@@ -25,7 +35,7 @@ export function EmergencyButton({ size }: { size: number }): ReactElement {
       setOpenSheet('testNumber');
     } else {
       closeSheet();
-      router.navigate('/alert');
+      openAlertScreen();
     }
   }
 
