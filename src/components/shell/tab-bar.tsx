@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, type ViewProps } from 'react-native';
 
@@ -24,8 +24,39 @@ const TAB_LIST_PROPS = Platform.select<ViewProps>({
   default: { role: 'tablist' },
 });
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+}
+
+const TabButton = memo(function TabButton({
+  tab: { name, labelKey, icon },
+  isSelected,
+  navigation,
+}: TabButtonProps): ReactElement {
   const { t } = useTranslation();
+  const color = isSelected ? 'content' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={t(labelKey)}
+      onPress={() => navigation.navigate(name)}
+      className="shrink grow items-center rounded-xl pb-1 pt-1.5 web:-outline-offset-2"
+    >
+      <View className={`rounded-full px-4 py-1 ${isSelected ? 'bg-subtle' : 'bg-card'}`}>
+        <Icon as={icon} color={color} size={22} />
+      </View>
+      {/* As in the platforms' own tab bars, the labels keep their size. */}
+      <Text allowFontScaling={false} weight="semibold" color={color} align="center" size={12}>
+        {t(labelKey)}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const selectedName = state.routes[state.index]?.name;
   return (
     <View
@@ -34,35 +65,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       style={{ paddingBottom: insets.bottom }}
     >
       <View {...TAB_LIST_PROPS} className="w-full max-w-column flex-row self-center">
-        {TABS.map(({ name, labelKey, icon }) => {
-          const isSelected = name === selectedName;
-          const color = isSelected ? 'content' : 'muted';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={isSelected}
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={t(labelKey)}
-              onPress={() => navigation.navigate(name)}
-              className="shrink grow items-center rounded-xl pb-1 pt-1.5 web:-outline-offset-2"
-            >
-              <View className={`rounded-full px-4 py-1 ${isSelected ? 'bg-subtle' : 'bg-card'}`}>
-                <Icon as={icon} color={color} size={22} />
-              </View>
-              {/* As in the platforms' own tab bars, the labels keep their size. */}
-              <Text
-                allowFontScaling={false}
-                weight="semibold"
-                color={color}
-                align="center"
-                size={12}
-              >
-                {t(labelKey)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            isSelected={tab.name === selectedName}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );
