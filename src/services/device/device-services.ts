@@ -1,7 +1,6 @@
-import { randomUUID } from 'expo-crypto';
-
 import type { Services } from '../services';
 import { clock } from './clock';
+import { createId } from './create-id';
 import { haptics } from './haptics';
 import { keepScreenAwake } from './keep-awake';
 import { lifecycle } from './lifecycle';
@@ -43,7 +42,7 @@ export function createDeviceServices({ apiUrl, mapboxToken }: Settings): DeviceS
     systemSettings,
     TileMap: mapboxToken === null ? null : createTileMap(mapboxToken),
     tokenStorage,
-    createId: randomUUID,
+    createId,
     keepScreenAwake,
     loadBorders: () => import('@nearhand/domain/country'),
   };
