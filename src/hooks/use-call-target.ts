@@ -8,7 +8,7 @@ import { useProfile } from './use-profile';
 import { useRunningAlertMode } from './use-running-alert';
 import { useRuntime } from './use-runtime';
 
-export interface CallTarget {
+interface CallTarget {
   isTest: boolean;
   /** Null in test mode without a test number. */
   number: string | null;

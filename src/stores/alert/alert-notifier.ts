@@ -15,7 +15,7 @@ function getUploadWarning(alert: RunningAlert): NotificationKind {
   return alert.hasAttemptedUpload ? 'unconfirmed' : 'notAlerted';
 }
 
-export interface AlertNotifier {
+interface AlertNotifier {
   reportChange(alert: RunningAlert, previous: RunningAlert): void;
   dismissNotification(): void;
   /** A headless task must stay alive until this resolves. */

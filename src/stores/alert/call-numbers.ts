@@ -6,7 +6,7 @@ import {
 
 import type { RunningAlert } from './running-alert';
 
-export interface CallNumbers {
+interface CallNumbers {
   primary: string;
   /** Differing numbers of the countries at or near the position: a border, or an override. */
   nearby: { country: string; number: string }[];

@@ -15,7 +15,7 @@ const BORDERS_TIMEOUT_MS = SECOND_MS;
 /** Ends before the dialer's deadline, so that the upload still starts ahead of the dialer. */
 const GEOCODER_TIMEOUT_MS = 400;
 
-export interface Locator {
+interface Locator {
   /** Adopts the newest kept fix if it is current, or if it is usable and the search has failed. */
   adoptKeptFix(): void;
   locate(): Promise<void>;

@@ -1,6 +1,6 @@
 import type { RunningAlert } from './running-alert';
 
-export type VolunteerStatus =
+type VolunteerStatus =
   | 'locating'
   | 'noPosition'
   | 'uploading'
