@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@assets/(.*)$': '<rootDir>/assets/$1',
@@ -48,6 +50,8 @@ const createPhoneProject = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle; more than four workers can exhaust PostgreSQL's connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     createNodeProject('logic', ['<rootDir>/{domain,src,dev}/**/*.test.ts']),
     createNodeProject('server', [
