@@ -50,8 +50,10 @@ const createPhoneProject = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
-  // The default leaves one core idle; more than four workers can exhaust PostgreSQL's connections.
-  maxWorkers: Math.min(availableParallelism(), 4),
+  // The server's tests mostly wait, but more than four workers can exhaust PostgreSQL's connections.
+  maxWorkers: Math.min(availableParallelism() + 1, 4),
+  // A worker keeps the modules of every screen test that it has run.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     createNodeProject('logic', ['<rootDir>/{domain,src,dev}/**/*.test.ts']),
     createNodeProject('server', [

@@ -44,7 +44,6 @@ test('a caller signs in, calls and cancels by keyboard at 200% text', async ({
   await typeByKeyboard(getField('First name'), 'Caller\n');
 
   await tabToControl(emergencyButton);
-  await caller.refreshFix();
   await caller.page.keyboard.down('Space');
   await expect(caller.getHeading('Alert in progress')).toBeVisible();
   await caller.page.keyboard.up('Space');
@@ -66,7 +65,6 @@ test('a volunteer switches on, accepts and arrives by keyboard at 200% text', as
   await expect(volunteer.getText('Ready for alerts')).toBeVisible();
 
   await createIncident(await backend.createUser(CALLER.profile), SCENE);
-  await volunteer.refreshFix();
   await activateByKeyboard(volunteer.getButton('Accept'));
   await expect(volunteer.getHeading('Go to the patient')).toBeVisible();
   await activateByKeyboard(volunteer.getButton('I’ve arrived'));

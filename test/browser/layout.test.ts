@@ -86,7 +86,6 @@ test('Arabic runs right to left, and its numbers left to right', async ({
 
   await test.step('the coordinates keep their order', async () => {
     const coordinates = phone.getText(SCENE_TEXT);
-    await phone.refreshFix();
     await holdUntilVisible(phone.getButton(getPattern('home.button.testAlarm')), coordinates);
 
     expect(await readLeftToRight(coordinates)).toBe(SCENE_TEXT);

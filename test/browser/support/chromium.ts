@@ -3,6 +3,15 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** Each starts a further renderer process for every browser context. */
+const UNUSED_FEATURES = [
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 export function findChromium(): string {
   const candidates = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : EXECUTABLE_NAMES;
   const executablePath = candidates
@@ -32,6 +41,8 @@ export function launchChromium(targetUrlsByUrl: Record<string, string>): Promise
     executablePath: findChromium(),
     args: [
       '--disable-gpu',
+      '--disable-software-rasterizer',
+      `--disable-features=${UNUSED_FEATURES.join(',')}`,
       '--no-proxy-server',
       `--host-resolver-rules=${resolverRules.join(',')}`,
     ],

@@ -16,7 +16,7 @@ export interface PhoneOptions extends BrowserContextOptions {
 
 export interface Phone extends Recordings {
   page: Page;
-  /** Chromium dates a fix by this call, so call it again wherever a test needs a current fix. */
+  /** Delivers a new fix to every position watch. */
   refreshFix(): Promise<void>;
   getButton(name: string | RegExp): Locator;
   getHeading(name: string | RegExp): Locator;

@@ -66,7 +66,6 @@ export async function holdUntilVisible(button: Locator, result: Locator): Promis
 
 /** Holds the round button on Home, in either mode. */
 export async function raiseAlert(phone: Phone): Promise<void> {
-  await phone.refreshFix();
   await holdUntilVisible(getHoldButton(phone), phone.getHeading(/ in progress$/));
 }
 
@@ -81,7 +80,6 @@ export async function acceptRequest(
   phone: Phone,
   expectedTask = 'Go to the patient',
 ): Promise<void> {
-  await phone.refreshFix();
   await phone.getButton('Accept').click();
   await expect(phone.getHeading(expectedTask)).toBeVisible();
 }

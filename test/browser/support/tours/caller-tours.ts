@@ -10,7 +10,6 @@ const BORDER_POSITION = { lat: 47.582, lon: 7.592 };
 const CALL_CONTROL = { mainControlKey: 'alert.call.callAgain' };
 
 async function raiseAlertByConfirmation(phone: TourPhone, buttonKey: string): Promise<void> {
-  await phone.refreshFix();
   await phone.getControl(buttonKey).press('Enter');
   await phone.getControl('alert.call.callNumber').click();
 }

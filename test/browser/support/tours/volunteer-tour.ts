@@ -17,7 +17,6 @@ export const VOLUNTEER_TOUR: Tour = {
     const incidentId = await createIncident(caller, SCENE);
     await caller.request('PATCH', `/incidents/${incidentId}`, { note: LONG_NOTE });
     await phone.inspectState('request.realSummary', { mainControlKey: 'request.accept' });
-    await phone.refreshFix();
     await phone.getControl('request.accept').click();
     await phone.inspectState('navigate.note', { mainControlKey: 'navigate.arrive' });
     await phone.getButton(/Example Pharmacy/).click();
@@ -32,7 +31,6 @@ export const VOLUNTEER_TOUR: Tour = {
     await phone.page.route('**/respond', (route) => route.abort());
     await createIncident(caller, SCENE, { isTest: true });
     await phone.inspectState('request.testSummary', { mainControlKey: 'request.accept' });
-    await phone.refreshFix();
     await phone.getControl('request.accept').click();
     await phone.inspectState('navigate.notices.accept.title');
   },
