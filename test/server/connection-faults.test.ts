@@ -4,7 +4,6 @@ import { STREAM_HEARTBEAT_INTERVAL_MS } from '@nearhand/domain/limits';
 
 import { STREAMS_CHANNEL } from '../../server/alerts/stream-messages';
 import { buildUpload, sendRequest } from './helpers/api-client';
-import { terminateConnections } from './helpers/database-state';
 import { addCleanup, createDatabaseForTest, startServerForTest } from './helpers/lifecycle';
 import { openStream } from './helpers/streams';
 import { startDatabaseProxy } from './helpers/tcp-proxy';
@@ -76,7 +75,7 @@ it('delivers every acknowledged incident while database connections are cut repe
     const reporters = await createUsers(server, 8);
     const uploads = reporters.map((user) => user.request('POST', '/incidents', buildUpload()));
     await Promise.race(uploads);
-    await terminateConnections(server.database);
+    await server.database.terminateConnections();
     for (const { status, body } of await Promise.all(uploads)) {
       expect([201, 503]).toContain(status);
       if (status === 201) acknowledgedIds.push(body.id);

@@ -2,7 +2,7 @@ import { Client } from 'pg';
 
 import journal from '../../server/db/migrations/meta/_journal.json';
 import { buildUpload, NEAR_SCENE, runInParallel, SCENE, sendRequest } from './helpers/api-client';
-import { findLeaks, terminateConnections } from './helpers/database-state';
+import { findLeaks } from './helpers/database-state';
 import { addCleanup, createDatabaseForTest, startServerForTest } from './helpers/lifecycle';
 import { getFaultyServerArgs, runScript, startServerProcess } from './helpers/processes';
 import { openStream } from './helpers/streams';
@@ -93,7 +93,7 @@ describe('the release server', () => {
     const user = await createUser(server);
     for (let round = 0; round < 5; round += 1) {
       const requests = runInParallel(12, () => user.request('PATCH', '/me', { alertRadiusKm: 4 }));
-      await Promise.all([requests, terminateConnections(database)]);
+      await Promise.all([requests, database.terminateConnections()]);
     }
     await waitForAssertion(async () => expect((await user.request('GET', '/me')).status).toBe(200));
     expect(server.output.stderr).toBe('');

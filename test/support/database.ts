@@ -13,6 +13,8 @@ export interface TestDatabase {
   name: string;
   url: string;
   query<Row extends QueryResultRow>(text: string, values?: unknown[]): Promise<Row[]>;
+  /** Ends the connections to this database only, the LISTEN connection included. */
+  terminateConnections(): Promise<void>;
   drop(): Promise<void>;
 }
 
@@ -30,12 +32,25 @@ export async function createTestDatabase(template?: TestDatabase): Promise<TestD
   const maintenanceUrl = replaceDatabaseName(serverUrl, MAINTENANCE_DATABASE);
   const templateName = template?.name ?? 'template1';
   await runQuery(maintenanceUrl, `create database ${name} template ${templateName}`);
+
+  async function terminateConnections(): Promise<void> {
+    await runQuery(
+      maintenanceUrl,
+      `select pg_terminate_backend(pid) from pg_stat_activity
+       where datname = $1 and usename = current_user`,
+      [name],
+    );
+  }
+
   return {
     name,
     url,
     query: (text, values) => runQuery(url, text, values),
+    terminateConnections,
     async drop() {
-      await runQuery(maintenanceUrl, `drop database if exists ${name} with (force)`);
+      // `with (force)` fails for a role that may not terminate a running autovacuum worker.
+      await terminateConnections();
+      await runQuery(maintenanceUrl, `drop database if exists ${name}`);
     },
   };
 }
