@@ -2,7 +2,7 @@ import type { Language } from '@nearhand/domain/languages';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { setFontScale, SMALLEST_VIEWPORT } from './support/display';
-import { listHorizontalOverflows, readLeftToRight } from './support/page-audits';
+import { listBrokenWords, listHorizontalOverflows, readLeftToRight } from './support/page-audits';
 import { CALLER, SCENE, SCENE_TEXT, TEST_NUMBER } from './support/personas';
 import { holdUntilVisible } from './support/steps';
 import { ALL_TOURS } from './support/tours/all-tours';
@@ -25,6 +25,7 @@ const TOURS_BY_LANGUAGE: [Language, Tour[]][] = [
 
 async function expectFittingLayout(page: Page, mainControl?: Locator): Promise<void> {
   await expect.poll(() => listHorizontalOverflows(page)).toEqual([]);
+  await expect.poll(() => listBrokenWords(page)).toEqual([]);
   // Below 1, because a fractional position rounds the visible area down.
   if (mainControl) await expect(mainControl).toBeInViewport({ ratio: 0.99 });
 }

@@ -19,7 +19,7 @@ import { FirstNameField } from './first-name-field';
 export function AccountSection({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   const { session } = useRuntime();
-  const { formatLeftToRight } = useFormatters();
+  const { formatEmail } = useFormatters();
   const [actionToConfirm, setActionToConfirm] = useState<SessionEnd | null>(null);
 
   return (
@@ -37,7 +37,7 @@ export function AccountSection({ profile }: { profile: Profile }): ReactElement 
         <Row
           icon={Mail}
           label={t('settings.email')}
-          description={formatLeftToRight(profile.email)}
+          description={formatEmail(profile.email)}
         />
         <LinkRow
           icon={LogOut}

@@ -25,7 +25,7 @@ interface CodeStepProps {
 export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement {
   const { t } = useTranslation();
   const { session } = useRuntime();
-  const { formatLeftToRight } = useFormatters();
+  const { formatEmail } = useFormatters();
   const requestCode = useCodeRequest();
   const [resendCount, setResendCount] = useState(0);
   const form = useTextForm({
@@ -44,7 +44,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
     <>
       <StepHeading
         title={t('signIn.code.title')}
-        message={t('signIn.code.message', { email: formatLeftToRight(email) })}
+        message={t('signIn.code.message', { email: formatEmail(email) })}
       />
       {/* The cells hold their own state, so each new code remounts them. */}
       <CodeField key={resendCount} form={form} />

@@ -1,5 +1,5 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme';
@@ -27,12 +27,15 @@ const VARIANTS = {
 /** Phones clip the marks above and below Arabic letters in a tighter line. */
 const MIN_ARABIC_LINE_HEIGHT_RATIO = 1.4;
 
+/** Marks where a translation's long word may wrap in enlarged text. */
+const SOFT_HYPHEN = '\u00AD';
+
 const textStyle = tva({
   base: 'shrink web:[overflow-wrap:anywhere]',
   variants: { isCentered: { true: 'web:[text-wrap:balance]', false: 'web:[text-wrap:pretty]' } },
 });
 
-type Alignment = 'start' | 'center' | 'end';
+type Alignment = 'start' | 'center';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
@@ -58,10 +61,18 @@ export function useFont(
 }
 
 function useTextAlign(align: Alignment): 'left' | 'center' | 'right' {
-  // Phones mirror `left` and `right` in a right-to-left layout; browsers do not.
+  // Phones mirror `left` in a right-to-left layout; browsers do not.
   const needsMirroring = useTheme().direction === 'rtl' && Platform.OS === 'web';
   if (align === 'center') return 'center';
-  return (align === 'start') === needsMirroring ? 'right' : 'left';
+  return needsMirroring ? 'right' : 'left';
+}
+
+/** Text of normal size needs no soft hyphens, and some screen readers split a word at them. */
+function getHyphenationProps(children: ReactNode, isEnlarged: boolean): NativeTextProps {
+  if (typeof children !== 'string' || !children.includes(SOFT_HYPHEN)) return { children };
+  if (!isEnlarged) return { children: children.replaceAll(SOFT_HYPHEN, '') };
+  // Android ignores soft hyphens at its default frequency.
+  return { children, android_hyphenationFrequency: 'normal' };
 }
 
 export function Text({
@@ -75,6 +86,7 @@ export function Text({
   allowFontScaling = true,
   className,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const { colors, direction } = useTheme();
@@ -110,6 +122,7 @@ export function Text({
         style,
       ]}
       {...platformProps}
+      {...getHyphenationProps(children, fontSize > size)}
       {...props}
     />
   );

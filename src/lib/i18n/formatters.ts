@@ -2,6 +2,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@nearhand/domain/duration
 import { getTextDirection, matchLanguage } from '@nearhand/domain/languages';
 import type { TFunction } from 'i18next';
 
+const ZERO_WIDTH_SPACE = '\u200B';
+
 /** Built only on the parts of Intl that Hermes implements. */
 export interface Formatters {
   /** "40 m" or "1.2 km". */
@@ -12,7 +14,9 @@ export interface Formatters {
   formatDate(timestamp: number): string;
   formatTime(timestamp: number): string;
   formatCountry(country: string): string;
-  /** Keeps a phone number, address, code or coordinate pair left to right in right-to-left text. */
+  /** Lets a long address wrap at its punctuation. */
+  formatEmail(email: string): string;
+  /** Keeps a phone number, code or coordinate pair left to right in right-to-left text. */
   formatLeftToRight(text: string): string;
 }
 
@@ -28,6 +32,8 @@ export function createFormatters(t: TFunction, languageTag: string): Formatters 
     year: 'numeric',
   });
   const timeFormat = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' });
+  const formatLeftToRight = (text: string): string =>
+    isRightToLeft ? `\u2066${text}\u2069` : text;
 
   return {
     formatDistance(distanceM) {
@@ -47,7 +53,8 @@ export function createFormatters(t: TFunction, languageTag: string): Formatters 
     formatDate: (timestamp) => dateFormat.format(timestamp),
     formatTime: (timestamp) => timeFormat.format(timestamp),
     formatCountry: (country) => t(`countries.${country}`, { defaultValue: country }),
-    formatLeftToRight: (text) => (isRightToLeft ? `\u2066${text}\u2069` : text),
+    formatEmail: (email) => formatLeftToRight(email.replace(/[.@+_]/g, `${ZERO_WIDTH_SPACE}$&`)),
+    formatLeftToRight,
   };
 }
 

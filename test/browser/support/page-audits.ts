@@ -64,3 +64,23 @@ export function readLeftToRight(text: Locator): Promise<string> {
       .join('');
   });
 }
+
+/** The words that wrap where they have no hyphen, soft hyphen or zero-width space. */
+export function listBrokenWords(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const brokenWords: string[] = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      const textNode = walker.currentNode as Text;
+      // The rectangles of the letter after a soft hyphen include the hyphen on the previous line.
+      for (const match of textNode.data.matchAll(/(?<!\u00AD)[\p{L}\p{M}\p{N}]+[.,:?!]?/gu)) {
+        const range = new Range();
+        range.setStart(textNode, match.index);
+        range.setEnd(textNode, match.index + match[0].length);
+        const lineTops = new Set([...range.getClientRects()].map(({ top }) => top));
+        if (lineTops.size > 1) brokenWords.push(`"${match[0]}" in "${textNode.data}"`);
+      }
+    }
+    return brokenWords;
+  });
+}

@@ -5,12 +5,12 @@ import type { Language } from '@nearhand/domain/languages';
 
 const TRANSLATIONS_DIRECTORY = path.join(__dirname, '../../../src/translations');
 
-/** Playwright drops soft hyphens from an accessible name, and replaces no-break spaces. */
+/** Playwright drops soft hyphens and zero-width spaces from a name, and replaces no-break spaces. */
 function buildPattern(translation: string): RegExp {
   const source = translation
     .replace(/[.*+?^$()|[\]\\]/g, '\\$&')
     .replace(/\{\{.*?\}\}/g, '.*')
-    .replace(/\u00AD/g, '\u00AD?')
+    .replace(/[\u00AD\u200B]/g, '$&?')
     .replace(/\s/g, '\\s');
   return new RegExp(`^${source}`);
 }
