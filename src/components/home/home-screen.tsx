@@ -13,25 +13,23 @@ import { HomeLinks } from './home-links';
 import { HomeNotice } from './home-notice';
 
 const BUTTON_MIN_SIZE = 208;
-const BUTTON_MAX_SIZE = 320;
+const BUTTON_MAX_SIZES = { phone: 320, tablet: 440 };
 const BUTTON_MARGIN = 8;
 /** The share of the window's height that the button keeps, however much text stands below it. */
 const BUTTON_HEIGHT_RATIO = 0.34;
 
 export function HomeScreen(): ReactElement {
   const { height } = useWindowDimensions();
-  const reservedSize = Math.min(
-    Math.max(BUTTON_HEIGHT_RATIO * height, BUTTON_MIN_SIZE),
-    BUTTON_MAX_SIZE,
-  );
+  const { isLandscapePhone, isTall } = useWindowLayout();
+  const maxSize = BUTTON_MAX_SIZES[isTall ? 'tablet' : 'phone'];
+  const reservedSize = Math.min(Math.max(BUTTON_HEIGHT_RATIO * height, BUTTON_MIN_SIZE), maxSize);
   const [buttonSize, setButtonSize] = useState(reservedSize);
-  const { isLandscapePhone } = useWindowLayout();
   useFixOnFocus();
 
   function fitButton({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const availableSize = Math.min(layout.width, layout.height) - 2 * BUTTON_MARGIN;
     // A hidden screen reports a size of 0.
-    if (availableSize > 0) setButtonSize(Math.min(availableSize, BUTTON_MAX_SIZE));
+    if (availableSize > 0) setButtonSize(Math.min(availableSize, maxSize));
   }
 
   const header = (

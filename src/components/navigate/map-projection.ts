@@ -2,6 +2,8 @@ import { computeBearing, computeDistanceM, type Coordinates } from '@nearhand/do
 
 /** Leaves room for a pin above its point, and for the scale and the north arrow at the sides. */
 const PADDING = { top: 58, bottom: 28, horizontal: 80 };
+/** In a large drawing, the positions take at most this share of each side. */
+const MAX_CONTENT_RATIO = 0.7;
 /** Stops the drawing from zooming in further than a fix is accurate. */
 const MIN_METERS_PER_PIXEL = 0.5;
 const SCALE_BAR_MAX_WIDTH = 64;
@@ -41,6 +43,10 @@ function floorToRoundNumber(value: number): number {
   return magnitude * ([5, 2].find((factor) => factor * magnitude <= value) ?? 1);
 }
 
+function computeInnerLength(length: number, padding: number): number {
+  return Math.max(1, Math.min(length - padding, MAX_CONTENT_RATIO * length));
+}
+
 /** A north-up projection that fits `origin` and `positions` into `size`. */
 export function createProjection(
   origin: Coordinates,
@@ -50,8 +56,8 @@ export function createProjection(
   const offsets = [origin, ...positions].map((position) => computeOffset(origin, position));
   const xExtent = computeExtent(offsets.map(({ x }) => x));
   const yExtent = computeExtent(offsets.map(({ y }) => y));
-  const innerWidth = Math.max(1, width - 2 * PADDING.horizontal);
-  const innerHeight = Math.max(1, height - PADDING.top - PADDING.bottom);
+  const innerWidth = computeInnerLength(width, 2 * PADDING.horizontal);
+  const innerHeight = computeInnerLength(height, PADDING.top + PADDING.bottom);
   const metersPerPixel = Math.max(
     xExtent.span / innerWidth,
     yExtent.span / innerHeight,

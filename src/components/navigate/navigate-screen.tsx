@@ -25,7 +25,7 @@ function ActiveAcceptance({ offer }: { offer: AcceptedOffer }): ReactElement {
   const { t } = useTranslation();
   const { isTest, scene, view } = offer;
   const fix = useLatestFix();
-  const { isLandscapePhone } = useWindowLayout();
+  const { isLandscape } = useWindowLayout();
   usePositionWatch();
   useScreenAwake();
 
@@ -44,7 +44,7 @@ function ActiveAcceptance({ offer }: { offer: AcceptedOffer }): ReactElement {
           isDirectional
         />
       </View>
-      <View className={`flex-1 ${isLandscapePhone ? 'flex-row' : ''}`}>
+      <View className={`flex-1 ${isLandscape ? 'flex-row' : ''}`}>
         <SceneMap scene={scene} responder={fix} aeds={view?.aeds ?? []} isTest={isTest} />
         <ScenePanel offer={offer} />
       </View>

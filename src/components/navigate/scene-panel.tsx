@@ -53,12 +53,14 @@ function ReporterCard({ offer: { scene, view } }: { offer: AcceptedOffer }): Rea
 /** Everything below the map, the most important first. It scrolls when it does not fit. */
 export function ScenePanel({ offer }: { offer: AcceptedOffer }): ReactElement {
   const { scene, view } = offer;
-  const { isLandscapePhone, isNarrow } = useWindowLayout();
+  const { isLandscape, isNarrow } = useWindowLayout();
   const testBadge = offer.isTest ? <TestBadge /> : null;
   const isFetchingAed = view?.response.task === 'aed' && !offer.hasArrived;
   const aedRow = <AedRow aeds={view?.aeds ?? []} />;
   return (
-    <View className={`border-y border-outline ${isLandscapePhone ? 'w-[56%]' : 'max-h-[60%]'}`}>
+    <View
+      className={`border-y border-outline ${isLandscape ? 'w-[56%] max-w-[520px]' : 'max-h-[60%]'}`}
+    >
       <ScrollView tabIndex={0}>
         <View className="w-full max-w-column gap-3 self-center px-4 py-3">
           {isNarrow && testBadge ? <View className="flex-row">{testBadge}</View> : null}

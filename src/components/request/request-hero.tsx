@@ -12,11 +12,11 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
-const EMBLEM_SIZE = 160;
+const EMBLEM_SIZES = { phone: 160, tablet: 280 };
 const EMBLEM_RINGS = [
-  { radius: 80, opacity: 0.1 },
-  { radius: 62, opacity: 0.16 },
-  { radius: 44, opacity: 1 },
+  { radius: '50%', opacity: 0.1 },
+  { radius: '39%', opacity: 0.16 },
+  { radius: '27.5%', opacity: 1 },
 ];
 
 const APPEARANCES = {
@@ -28,8 +28,10 @@ const APPEARANCES = {
 export function RequestHero({ isTest }: { isTest: boolean }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isShort, isTall } = useWindowLayout();
   // In a short window the emblem would push the distance out of view.
-  const hasEmblem = !useWindowLayout().isShort;
+  const hasEmblem = !isShort;
+  const emblemSize = EMBLEM_SIZES[isTall ? 'tablet' : 'phone'];
   const { icon, background, content } = APPEARANCES[isTest ? 'test' : 'real'];
   const title = t(isTest ? 'request.testTitle' : 'request.realTitle');
   useAnnouncement(title);
@@ -41,7 +43,7 @@ export function RequestHero({ isTest }: { isTest: boolean }): ReactElement {
     >
       {hasEmblem ? (
         <View aria-hidden className="mb-3 items-center justify-center">
-          <Svg width={EMBLEM_SIZE} height={EMBLEM_SIZE}>
+          <Svg width={emblemSize} height={emblemSize}>
             {EMBLEM_RINGS.map(({ radius, opacity }) => (
               <Circle
                 key={radius}
@@ -54,7 +56,7 @@ export function RequestHero({ isTest }: { isTest: boolean }): ReactElement {
             ))}
           </Svg>
           <View className="absolute">
-            <Icon as={icon} color={background} size={48} />
+            <Icon as={icon} color={background} size={0.3 * emblemSize} />
           </View>
         </View>
       ) : (

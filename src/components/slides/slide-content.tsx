@@ -25,13 +25,13 @@ export function SlideContent({
   isSceneOptional,
 }: Slide): ReactElement {
   const { width, height } = useWindowDimensions();
-  const { isShort } = useWindowLayout();
+  const { isShort, isTall } = useWindowLayout();
   useAnnouncement(`${title}. ${text}`);
 
   // The picture takes the height that the text leaves, within limits.
   return (
     <View
-      className={`w-full max-w-column grow self-center px-4 pb-2 ${isShort ? 'gap-3' : 'gap-5'}`}
+      className={`w-full max-w-column grow self-center px-4 pb-2 ${isShort ? 'gap-3' : 'gap-5'} ${isTall ? 'pt-20' : ''}`}
     >
       {isShort && isSceneOptional ? null : (
         <View className="min-h-32 grow" style={{ maxHeight: Math.min(0.85 * width, 0.4 * height) }}>

@@ -43,7 +43,7 @@ function SheetPanel({ onClose, title, footer, children }: SheetProps): ReactElem
         </View>
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" {...dividerProps}>
           <FontScaleLimitContext value={MAX_FONT_SCALE}>
-            <View className="gap-3 px-4 pb-3 pt-1">{children}</View>
+            <View className={`gap-3 px-4 pt-1 ${footer ? 'pb-3' : 'pb-5'}`}>{children}</View>
           </FontScaleLimitContext>
         </ScrollView>
         {footer ? <View className="gap-2 px-4 pb-4 pt-2">{footer}</View> : null}

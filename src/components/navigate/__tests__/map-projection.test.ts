@@ -14,6 +14,14 @@ it.each([0, 30, 1000, 500_000])('keeps two points %i m apart inside the drawing'
   }
 });
 
+it('keeps the scene out of the corner of a tablet’s drawing', () => {
+  const responder = computeDestination(BERLIN, 800, 225);
+
+  const { projectPosition } = createProjection(BERLIN, [responder], { width: 800, height: 800 });
+
+  expect(projectPosition(BERLIN)).toEqual({ x: expect.closeTo(680), y: expect.closeTo(135) });
+});
+
 it('draws a point that is one scale bar to the north that far above', () => {
   const { projectPosition, scaleBar } = createProjection(
     BERLIN,
