@@ -45,7 +45,6 @@ function ArrivalConfirmation(): ReactElement {
   return (
     <LiveRegion
       role="alert"
-
       className="min-h-14 flex-row items-center justify-center gap-2 rounded-xl bg-successSurface px-1 py-2"
     >
       <Icon as={CircleCheck} color="successContent" size={20} />

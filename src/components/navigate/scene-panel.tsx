@@ -1,6 +1,6 @@
 import { formatCoordinates } from '@nearhand/domain/geo';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -50,18 +50,25 @@ function ReporterCard({ offer: { scene, view } }: { offer: AcceptedOffer }): Rea
   );
 }
 
-/** Everything below the map, the most important first. It scrolls when it does not fit. */
+/** Everything but the map, the most important first. It scrolls when it does not fit. */
 export function ScenePanel({ offer }: { offer: AcceptedOffer }): ReactElement {
-  const { scene, view } = offer;
+  const { hasArrived, scene, view } = offer;
+  const task = view?.response.task;
   const { isLandscape, isNarrow } = useWindowLayout();
+  const scrollView = useRef<ScrollView>(null);
+  // What to do next stands at the top, and must not change out of view.
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [task, hasArrived]);
+
   const testBadge = offer.isTest ? <TestBadge /> : null;
-  const isFetchingAed = view?.response.task === 'aed' && !offer.hasArrived;
+  const isFetchingAed = task === 'aed' && !hasArrived;
   const aedRow = <AedRow aeds={view?.aeds ?? []} />;
   return (
     <View
       className={`border-y border-outline ${isLandscape ? 'w-[56%] max-w-[520px]' : 'max-h-[60%]'}`}
     >
-      <ScrollView tabIndex={0}>
+      <ScrollView ref={scrollView} tabIndex={0}>
         <View className="w-full max-w-column gap-3 self-center px-4 py-3">
           {isNarrow && testBadge ? <View className="flex-row">{testBadge}</View> : null}
           <TaskSummary offer={offer} />

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { createIncident, joinGroup } from '../api-steps';
 import { buildVolunteer, SCENE, TEST_NUMBER } from '../personas';
 import { LONG_NAME, LONG_NOTE } from './long-texts';
@@ -24,6 +26,7 @@ export const VOLUNTEER_TOUR: Tour = {
     await phone.getControl('common.close').click();
     await phone.getControl('navigate.arrive').click();
     await phone.inspectState('navigate.arrived');
+    await expect(phone.page.getByRole('heading', { level: 1 })).toBeInViewport();
     await caller.request('POST', `/incidents/${incidentId}/close`);
     await phone.inspectState('navigate.standDown.title');
     await phone.getControl('request.done').click();
