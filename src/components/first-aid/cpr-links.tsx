@@ -5,13 +5,13 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 
-import { CPR_TOPICS } from './first-aid-topics';
+import type { FirstAidTopic } from './first-aid-topics';
 
-export function CprLinks(): ReactElement {
+export function CprLinks({ topicIds }: { topicIds: FirstAidTopic['id'][] }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="gap-2">
-      {CPR_TOPICS.map(({ id }) => (
+      {topicIds.map((id) => (
         <Button
           key={id}
           label={t(`firstAid.topics.${id}.title`)}

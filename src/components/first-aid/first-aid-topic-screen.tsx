@@ -26,11 +26,11 @@ export function FirstAidTopicScreen(): ReactElement {
       banner={<DispatcherReminder />}
       title={t(`firstAid.topics.${topic.id}.title`)}
       onBack={navigateBack}
-      slides={topic.steps.map(({ name, linksToCpr, ...slide }) => ({
+      slides={topic.steps.map(({ name, cprTopicIds, ...slide }) => ({
         ...slide,
         title: t(`firstAid.steps.${name}.title`),
         text: t(`firstAid.steps.${name}.text`),
-        details: linksToCpr ? <CprLinks /> : null,
+        details: cprTopicIds ? <CprLinks topicIds={cprTopicIds} /> : null,
       }))}
       finishAction={{ label: t('instructions.slides.done'), onPress: navigateBack }}
       secondaryActions={

@@ -42,7 +42,8 @@ import type translations from '@/translations/en.json';
 
 interface FirstAidStep extends Pick<Slide, 'scene' | 'isSceneOptional'> {
   name: keyof typeof translations.firstAid.steps;
-  linksToCpr?: boolean;
+  /** The CPR guides that the step links to. */
+  cprTopicIds?: FirstAidTopic['id'][];
 }
 
 export interface FirstAidTopic {
@@ -54,7 +55,7 @@ export interface FirstAidTopic {
   steps: FirstAidStep[];
 }
 
-export const CPR_TOPICS: FirstAidTopic[] = [
+export const RESUSCITATION_TOPICS: FirstAidTopic[] = [
   {
     id: 'adult-cpr',
     metronomeMode: 'continuous',
@@ -100,22 +101,21 @@ export const CPR_TOPICS: FirstAidTopic[] = [
       { name: 'childCycle', scene: <BreathsScene ageGroup="infant" /> },
     ],
   },
+  {
+    id: 'defibrillator',
+    metronomeMode: 'continuous',
+    thumbnail: <SwitchOnScene />,
+    steps: [
+      { name: 'switchOn', scene: <SwitchOnScene /> },
+      { name: 'adultPads', scene: <AdultPadsScene /> },
+      { name: 'childPads', scene: <ChildPadsScene /> },
+      { name: 'standClear', scene: <StandClearScene /> },
+      { name: 'resume', scene: <CompressionsScene ageGroup="adult" /> },
+    ],
+  },
 ];
 
-const DEFIBRILLATOR_TOPIC: FirstAidTopic = {
-  id: 'defibrillator',
-  metronomeMode: 'continuous',
-  thumbnail: <SwitchOnScene />,
-  steps: [
-    { name: 'switchOn', scene: <SwitchOnScene /> },
-    { name: 'adultPads', scene: <AdultPadsScene /> },
-    { name: 'childPads', scene: <ChildPadsScene /> },
-    { name: 'standClear', scene: <StandClearScene /> },
-    { name: 'resume', scene: <CompressionsScene ageGroup="adult" /> },
-  ],
-};
-
-export const RESUSCITATION_TOPICS = [...CPR_TOPICS, DEFIBRILLATOR_TOPIC];
+const ALL_CPR_TOPIC_IDS: FirstAidTopic['id'][] = ['adult-cpr', 'child-cpr', 'infant-cpr'];
 
 export const OTHER_TOPICS: FirstAidTopic[] = [
   {
@@ -129,7 +129,7 @@ export const OTHER_TOPICS: FirstAidTopic[] = [
       {
         name: 'chokingCpr',
         scene: <CompressionsScene ageGroup="adult" />,
-        linksToCpr: true,
+        cprTopicIds: ALL_CPR_TOPIC_IDS,
         isSceneOptional: true,
       },
     ],
@@ -142,10 +142,9 @@ export const OTHER_TOPICS: FirstAidTopic[] = [
       { name: 'infantThrusts', scene: <InfantCompressionsScene /> },
       { name: 'noFingerSweep', scene: <NoFingerSweepScene /> },
       {
-        name: 'chokingCpr',
+        name: 'infantChokingCpr',
         scene: <BreathsScene ageGroup="infant" />,
-        linksToCpr: true,
-        isSceneOptional: true,
+        cprTopicIds: ['infant-cpr'],
       },
     ],
   },
@@ -167,7 +166,7 @@ export const OTHER_TOPICS: FirstAidTopic[] = [
       { name: 'farHand', scene: <FarHandScene /> },
       { name: 'farKnee', scene: <FarKneeScene /> },
       { name: 'roll', scene: <RollScene /> },
-      { name: 'tiltHead', scene: <TiltHeadScene />, linksToCpr: true },
+      { name: 'tiltHead', scene: <TiltHeadScene />, cprTopicIds: ALL_CPR_TOPIC_IDS },
     ],
   },
 ];

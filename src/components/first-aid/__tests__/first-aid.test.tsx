@@ -77,7 +77,7 @@ describe('first aid', () => {
       'choking',
       [
         /Encourage coughing/,
-        /Never give an infant abdominal/,
+        /abdominal thrusts. Never give those to an infant/,
         /5 abdominal thrusts/,
         /No blind finger sweeps/,
         /Start CPR/,
@@ -117,6 +117,14 @@ describe('first aid', () => {
 
     expect(screen.getByRole('heading', { name: 'CPR for a child' })).toBeVisible();
     expect(screen.getByLabelText('Step 1 of 6')).toBeVisible();
+  });
+
+  it('offers only infant CPR at the last step of a choking infant', async () => {
+    await renderOfflineAndSignedOut('/first-aid/infant-choking');
+
+    for (let step = 1; step < 4; step += 1) await pressButton('Next');
+
+    expect(screen.getByRole('button', { name: /^CPR for/ })).toHaveTextContent('CPR for an infant');
   });
 
   it('leads from an unknown topic to the list', async () => {
