@@ -36,7 +36,8 @@ export function useTextForm({ schema, savedText = '', onSubmit }: TextFormOption
       await onSubmit(text);
       reset();
     } catch (error) {
-      setError('text', { message: describeError(t, error) });
+      // On a phone, the focus scrolls the field and its error into view.
+      setError('text', { message: describeError(t, error) }, { shouldFocus: true });
     }
   });
 

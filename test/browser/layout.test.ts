@@ -4,7 +4,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { setFontScale, SMALLEST_VIEWPORT } from './support/display';
 import { listBrokenWords, listHorizontalOverflows, readLeftToRight } from './support/page-audits';
 import { CALLER, SCENE, SCENE_TEXT, TEST_NUMBER } from './support/personas';
-import { holdUntilVisible } from './support/steps';
+import { holdUntilVisible, openTab } from './support/steps';
 import { ALL_TOURS } from './support/tours/all-tours';
 import { TEST_ALARM_TOUR } from './support/tours/caller-tours';
 import { test, type Tour } from './support/tours/tour';
@@ -49,6 +49,17 @@ test('a phone in landscape fits a test alarm', ({ runTour }) =>
     fontScale: 1,
     checkState: expectFittingLayout,
   }));
+
+test('a field’s error scrolls into view', async ({ openSignedInPhone }) => {
+  const phone = await openSignedInPhone(CALLER);
+  await phone.page.setViewportSize(SMALLEST_VIEWPORT);
+  await openTab(phone, 'Test groups');
+  await phone.page.getByRole('textbox').fill('ABCDE0');
+
+  await phone.page.keyboard.press('Enter');
+
+  await expect(phone.getText('never 0, 1, I, L or O')).toBeInViewport({ ratio: 0.99 });
+});
 
 test('body text doubles with the browser’s font size', async ({ createPhone }) => {
   const phone = await createPhone({ position: SCENE, viewport: SMALLEST_VIEWPORT });

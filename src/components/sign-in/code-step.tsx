@@ -48,7 +48,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
       />
       {/* The cells hold their own state, so each new code remounts them. */}
       <CodeField key={resendCount} form={form} />
-      {resend.isSuccess ? (
+      {resend.isSuccess && !form.isDirty ? (
         <Notice tone="success" icon={MailCheck} message={t('signIn.code.resent')} />
       ) : null}
       {resend.isError ? <Notice message={describeError(t, resend.error)} /> : null}

@@ -133,6 +133,15 @@ describe('the code step', () => {
     expect(getCellValues().join('')).toBe('');
   });
 
+  it('stops announcing a new code once the user enters one', async () => {
+    await openCodeStep();
+    await pressButton('Send a new code');
+
+    await enterText('Code digit', '12');
+
+    expect(screen.queryByText(/A new code is on its way/)).not.toBeOnTheScreen();
+  });
+
   it('returns to the typed address for a correction', async () => {
     await openCodeStep();
 
