@@ -5,9 +5,9 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { isRefusal } from '@/api/api-error';
 import type { EndAction } from '@/api/incidents';
-import { runOnForeground } from '@/services/lifecycle';
 import type { Core } from '@/stores/core';
 import { createPersistedStore } from '@/stores/persisted-store';
+import { runWhenReachable } from '@/stores/retry-triggers';
 
 const endQueueSchema = z.object({
   ends: z.array(
@@ -27,8 +27,9 @@ export interface EndQueue {
 }
 
 /** Delivers the ends of alerts to the server, across outages and restarts. */
-export function createEndQueue({ api, connection, services, session }: Core): EndQueue {
-  const { clock, lifecycle, network } = services;
+export function createEndQueue(core: Core): EndQueue {
+  const { api, services, session } = core;
+  const { clock } = services;
   const state = createPersistedStore<EndQueueState>(services, {
     key: 'alert-ends',
     version: 1,
@@ -70,11 +71,7 @@ export function createEndQueue({ api, connection, services, session }: Core): En
     return runningFlush;
   }
 
-  runOnForeground(lifecycle, flushEnds);
-  network.onReconnect(flushEnds);
-  connection.onServerEvent((event) => {
-    if (event.kind === 'snapshot') void flushEnds();
-  });
+  runWhenReachable(core, flushEnds);
 
   return {
     state,

@@ -6,7 +6,7 @@ import type { Core } from '../core';
 import type { OfferRepository } from './offer-repository';
 import { findAcceptance } from './offer-selectors';
 import type { Outbox } from './outbox';
-import { runWhenReachable } from './retry-triggers';
+import { runWhenReachable } from '@/stores/retry-triggers';
 
 /** Keeps the active acceptance's task and note current. Without one, no timer runs. */
 export function startAcceptancePolling(

@@ -1,5 +1,5 @@
 import { idSchema } from '@nearhand/domain/contract/fields';
-import { SECOND_MS } from '@nearhand/domain/duration';
+import { POLL_INTERVAL_MS } from '@nearhand/domain/limits';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -9,9 +9,6 @@ import type { Core } from '../core';
 import { createPersistedStore } from '../persisted-store';
 import { coordinatesSchema, type Outcome } from './offer';
 import type { OfferRepository } from './offer-repository';
-
-/** Counted from the start of an attempt, so that one that timed out is repeated at once. */
-const RETRY_INTERVAL_MS = 5 * SECOND_MS;
 
 const REFUSAL_OUTCOMES: Partial<Record<string, Outcome>> = {
   already_responding: 'alreadyResponding',
@@ -112,7 +109,8 @@ export function createOutbox({ api, services }: Core, repository: OfferRepositor
     isFlushing = true;
     cancelRetry?.();
     for (let entry = getNextEntry(); entry !== undefined; entry = getNextEntry()) {
-      const retryTime = clock.now() + RETRY_INTERVAL_MS;
+      // Counted from the start of the attempt, so that one that timed out is repeated at once.
+      const retryTime = clock.now() + POLL_INTERVAL_MS;
       const isDelivered = await deliverEntry(entry);
       state.setState({ hasFailed: !isDelivered });
       if (!isDelivered) {

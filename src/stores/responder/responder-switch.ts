@@ -6,7 +6,7 @@ import { resolveWithin } from '@/lib/clock';
 import { runSafely } from '@/services/logger';
 
 import type { Core } from '../core';
-import { runWhenReachable } from './retry-triggers';
+import { runWhenReachable } from '@/stores/retry-triggers';
 
 /** A fix that takes longer corrects the country afterwards. */
 const SWITCH_ON_LOCATE_TIMEOUT_MS = 2 * SECOND_MS;

@@ -13,7 +13,7 @@ import { canAcceptOffer, findAcceptance } from './offer-selectors';
 import { createOutbox, type OutboxState } from './outbox';
 import { createQuietTimeStore, type QuietTimeStore } from './quiet-time';
 import { createResponderSwitch, type ResponderSwitch } from './responder-switch';
-import { runWhenReachable } from './retry-triggers';
+import { runWhenReachable } from '@/stores/retry-triggers';
 import { createServerEventHandler } from './server-events';
 
 /** The volunteer's side. Each answer takes effect on the phone at once and is delivered later. */
