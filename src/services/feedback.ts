@@ -1,4 +1,4 @@
-export type HapticPattern = 'light' | 'heavy' | 'success';
+export type HapticPattern = 'heavy' | 'success';
 
 export interface Haptics {
   /** Never throws. */

@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,8 +12,7 @@ export function AlertBanner(): ReactElement | null {
   return (
     <StatusStrip
       label={t(alertMode === 'test' ? 'alert.returnToTest' : 'alert.returnToAlert')}
-      tone={alertMode === 'test' ? 'test' : 'emergency'}
-      icon={alertMode === 'test' ? FlaskConical : Siren}
+      isTest={alertMode === 'test'}
       onPress={() => router.navigate('/alert')}
     />
   );

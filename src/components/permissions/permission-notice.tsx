@@ -5,14 +5,21 @@ import { Notice } from '@/components/ui/notice';
 import { usePermissionRemedy } from '@/hooks/use-permission-remedy';
 import type { PermissionProblem } from '@/stores/permission-problems';
 
+interface PermissionNoticeProps {
+  problem: PermissionProblem;
+  /** Replace the texts that describe the impact on a caller. */
+  title?: string;
+  message?: string;
+}
+
 /** Says what a missing permission costs, and offers the way to grant it. */
-export function PermissionNotice({ problem }: { problem: PermissionProblem }): ReactElement {
+export function PermissionNotice({ problem, title, message }: PermissionNoticeProps): ReactElement {
   const { t } = useTranslation();
   const remedy = usePermissionRemedy(problem);
-  const impact = t(`permissions.${problem.name}.impact`);
+  const impact = message ?? t(`permissions.${problem.name}.impact`);
   return (
     <Notice
-      title={t(`permissions.${problem.name}.title`)}
+      title={title ?? t(`permissions.${problem.name}.title`)}
       message={remedy ? impact : `${impact} ${t('permissions.browserHint')}`}
       action={remedy}
     />

@@ -1,10 +1,9 @@
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { getAlertAppearance } from '@/components/ui/alert-appearance';
 import { Icon } from '@/components/ui/icon';
 import { LiveRegion } from '@/components/ui/live-region';
 import { Text } from '@/components/ui/text';
@@ -19,11 +18,6 @@ const EMBLEM_RINGS = [
   { radius: '27.5%', opacity: 1 },
 ];
 
-const APPEARANCES = {
-  real: { icon: Siren, background: 'emergency', content: 'onEmergency' },
-  test: { icon: FlaskConical, background: 'test', content: 'onTest' },
-} as const;
-
 /** The coloured head of a request: red for a real alert, amber for a test alarm. */
 export function RequestHero({ isTest }: { isTest: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +26,7 @@ export function RequestHero({ isTest }: { isTest: boolean }): ReactElement {
   // In a short window the emblem would push the distance out of view.
   const hasEmblem = !isShort;
   const emblemSize = EMBLEM_SIZES[isTall ? 'tablet' : 'phone'];
-  const { icon, background, content } = APPEARANCES[isTest ? 'test' : 'real'];
+  const { icon, background, content } = getAlertAppearance(isTest);
   const title = t(isTest ? 'request.testTitle' : 'request.realTitle');
   useAnnouncement(title);
 

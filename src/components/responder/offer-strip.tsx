@@ -1,5 +1,3 @@
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,8 +19,7 @@ export function OfferStrip({ offer, isAdditional = false }: OfferStripProps): Re
   return (
     <StatusStrip
       label={t(`responder.banner.${offer.isTest ? 'test' : 'real'}.${labelKey}`)}
-      tone={offer.isTest ? 'test' : 'emergency'}
-      icon={offer.isTest ? FlaskConical : Siren}
+      isTest={offer.isTest}
       onPress={() => openOffer(offer)}
     />
   );

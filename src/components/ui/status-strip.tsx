@@ -1,31 +1,28 @@
-import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme';
 
+import { getAlertAppearance } from './alert-appearance';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-const CONTENT_COLORS = { emergency: 'onEmergency', test: 'onTest', success: 'onSuccess' } as const;
-
 interface StatusStripProps {
   label: string;
-  tone: keyof typeof CONTENT_COLORS;
-  icon: LucideIcon;
+  isTest: boolean;
   onPress: () => void;
 }
 
 /** A full-width strip that leads back to something that is still running. */
-export function StatusStrip({ label, tone, icon, onPress }: StatusStripProps): ReactElement {
-  const color = CONTENT_COLORS[tone];
+export function StatusStrip({ label, isTest, onPress }: StatusStripProps): ReactElement {
+  const { icon, background, content: color } = getAlertAppearance(isTest);
   return (
     <Touchable
       onPress={onPress}
       className="border-t border-page web:-outline-offset-4"
-      style={{ backgroundColor: useTheme().colors[tone] }}
+      style={{ backgroundColor: useTheme().colors[background] }}
     >
       <View className="min-h-12 w-full max-w-column flex-row items-center gap-3 self-center px-4 py-1">
         <Icon as={icon} color={color} size={20} />

@@ -5,7 +5,6 @@ import { runSafely } from '../logger';
 import { logger } from './logger';
 
 const PATTERN_PLAYERS: Record<HapticPattern, () => Promise<void>> = {
-  light: () => ExpoHaptics.impactAsync(ExpoHaptics.ImpactFeedbackStyle.Light),
   heavy: () => ExpoHaptics.impactAsync(ExpoHaptics.ImpactFeedbackStyle.Heavy),
   success: () => ExpoHaptics.notificationAsync(ExpoHaptics.NotificationFeedbackType.Success),
 };
