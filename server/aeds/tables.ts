@@ -1,5 +1,7 @@
 import { sql } from 'drizzle-orm';
-import { bigint, doublePrecision, index, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
+import { bigint, doublePrecision, index, pgTable, text } from 'drizzle-orm/pg-core';
+
+import { timestamptz } from '../db/columns';
 
 export const aeds = pgTable(
   'aeds',
@@ -12,7 +14,7 @@ export const aeds = pgTable(
     lon: doublePrecision('lon').notNull(),
     locationDescription: text('location_description'),
     openingHours: text('opening_hours'),
-    importedAt: timestamp('imported_at', { withTimezone: true }).notNull(),
+    importedAt: timestamptz('imported_at').notNull(),
   },
   (table) => [index('aeds_position_index').using('gist', sql`point(${table.lon}, ${table.lat})`)],
 );

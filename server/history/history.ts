@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { runTransaction } from '../db/transaction';
 import { ApiError } from '../http/api-error';
 import { findResponse, isRetained, lockIncident } from '../incidents/queries';
-import { getIncidentStatus, isIncidentActive } from '../incidents/status';
+import { ACCEPTANCE_STATUSES, getIncidentStatus, isIncidentActive } from '../incidents/status';
 import { incidents, responseRequests } from '../incidents/tables';
 
 const ENTRY_COLUMNS = {
@@ -27,7 +27,7 @@ export async function listHistory(
     responseRequests,
     and(
       eq(responseRequests.incidentId, incidents.id),
-      inArray(responseRequests.status, ['accepted', 'arrived']),
+      inArray(responseRequests.status, ACCEPTANCE_STATUSES),
     ),
   );
   const reported = await database

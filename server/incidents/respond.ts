@@ -1,3 +1,4 @@
+import { canDisplaceAcceptance } from '@nearhand/domain/acceptance';
 import type { RespondRequest } from '@nearhand/domain/contract/incident-requests';
 import { computeDistanceM, type Coordinates, roundCoordinates } from '@nearhand/domain/geo';
 import { ACCEPT_MAX_DISTANCE_M } from '@nearhand/domain/limits';
@@ -56,14 +57,13 @@ function assertNearScene(incident: Incident, position: Coordinates | null): void
   if (distanceM > ACCEPT_MAX_DISTANCE_M) throw new ApiError('too_far');
 }
 
-/** A responder has one active acceptance. Only a real alert displaces one, and only a test's. */
 async function releasePreviousAcceptance(
   transaction: Transaction,
   { incident, responderId }: Offer,
 ): Promise<void> {
   const previous = await findAcceptedIncident(transaction, responderId);
   if (previous === undefined) return;
-  const isDisplaced = previous.isTest && !incident.isTest;
+  const isDisplaced = canDisplaceAcceptance(incident, previous);
   if (!isDisplaced && isIncidentActive(previous, transaction.clock.now())) {
     throw new ApiError('already_responding');
   }

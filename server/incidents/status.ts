@@ -36,8 +36,10 @@ export function getUnansweredStatus(incident: Incident, now: number): ResponseSt
   return getOfferEndTime(incident) < getOfferDeadline(incident) ? 'withdrawn' : 'timedOut';
 }
 
+export const ACCEPTANCE_STATUSES = ['accepted', 'arrived'] as const;
+
 export function isAcceptance(response: { status: ResponseStatus } | undefined): boolean {
-  return response?.status === 'accepted' || response?.status === 'arrived';
+  return ACCEPTANCE_STATUSES.some((status) => status === response?.status);
 }
 
 /** When the hold ended on the reporter's phone. */

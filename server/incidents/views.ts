@@ -15,6 +15,7 @@ import { ApiError } from '../http/api-error';
 import { hasReportedFalseAlarm } from '../moderation/false-alarms';
 import { findIncident } from './queries';
 import {
+  ACCEPTANCE_STATUSES,
   getIncidentStatus,
   getOfferEndTime,
   getRaisedAt,
@@ -52,7 +53,7 @@ function listVisibleResponses(database: Database, incident: Incident): Promise<N
     .where(
       and(
         eq(responseRequests.incidentId, incident.id),
-        incident.isTest ? undefined : inArray(responseRequests.status, ['accepted', 'arrived']),
+        incident.isTest ? undefined : inArray(responseRequests.status, ACCEPTANCE_STATUSES),
       ),
     )
     .orderBy(responseRequests.acceptanceIndex, responseRequests.answeredAt);

@@ -1,3 +1,5 @@
+import { canDisplaceAcceptance } from '@nearhand/domain/acceptance';
+
 import type { AcceptedOffer, Offer, OpenOffer } from './offer';
 
 export function findOffer(offers: Offer[], incidentId: string): Offer | undefined {
@@ -12,10 +14,9 @@ export function needsStandDown(offer: Offer): boolean {
   return offer.phase === 'finished' && offer.needsStandDown;
 }
 
-/** A responder has one active acceptance. Only a real alert displaces one, and only a test's. */
 export function canAcceptOffer(offers: Offer[], offer: OpenOffer): boolean {
   const acceptance = findAcceptance(offers);
-  return acceptance === undefined || (acceptance.isTest && !offer.isTest);
+  return acceptance === undefined || canDisplaceAcceptance(offer, acceptance);
 }
 
 /** By urgency: real before test, then the acceptance before requests, then in order of receipt. */
