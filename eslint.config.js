@@ -63,6 +63,8 @@ const DEVICE_MODULES = {
   message: 'Use the services that the entry point hands in.',
 };
 
+const PARENT_DIRECTORIES = { group: ['../*'], message: 'Import from another directory with @/.' };
+
 const ICON_BARREL = {
   name: 'lucide-react-native',
   allowTypeImports: true,
@@ -105,6 +107,11 @@ module.exports = defineConfig(
     files: ['{src,dev}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     extends: [reactHooks.configs.flat.recommended],
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [PARENT_DIRECTORIES] }] },
   },
   {
     files: ['src/**/*.{ts,tsx}'],

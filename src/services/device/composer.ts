@@ -1,6 +1,6 @@
 import { sendSMSAsync } from 'expo-sms';
 
-import type { Composer } from '../telephony';
+import type { Composer } from '@/services/telephony';
 
 export const composer: Composer = {
   async open({ to, body }) {

@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 
-import type { Composer } from '../telephony';
+import type { Composer } from '@/services/telephony';
 
 export const composer: Composer = {
   async open({ to, body }) {

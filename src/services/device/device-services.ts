@@ -1,4 +1,5 @@
-import type { Services } from '../services';
+import type { Services } from '@/services/services';
+
 import { clock } from './clock';
 import { createId } from './create-id';
 import { haptics } from './haptics';

@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 
-import type { Dialer } from '../telephony';
+import type { Dialer } from '@/services/telephony';
 
 export const dialer: Dialer = {
   async open(number) {

@@ -1,4 +1,4 @@
-import type { Fix } from '../location';
+import type { Fix } from '@/services/location';
 
 /** What expo-location and the browser's Geolocation API have in common. */
 interface DevicePosition {

@@ -1,7 +1,8 @@
 import * as ExpoHaptics from 'expo-haptics';
 
-import type { HapticPattern, Haptics } from '../feedback';
-import { runSafely } from '../logger';
+import type { HapticPattern, Haptics } from '@/services/feedback';
+import { runSafely } from '@/services/logger';
+
 import { logger } from './logger';
 
 const PATTERN_PLAYERS: Record<HapticPattern, () => Promise<void>> = {

@@ -1,7 +1,8 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-import { runOnForeground } from '../lifecycle';
-import { runSafely } from '../logger';
+import { runOnForeground } from '@/services/lifecycle';
+import { runSafely } from '@/services/logger';
+
 import { lifecycle } from './lifecycle';
 import { logger } from './logger';
 

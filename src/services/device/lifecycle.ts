@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import type { AppLifecycle } from '../lifecycle';
+import type { AppLifecycle } from '@/services/lifecycle';
 
 export const lifecycle: AppLifecycle = {
   isForeground: () => AppState.currentState === 'active',

@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 
-import type { DeviceLocale } from '../services';
+import type { DeviceLocale } from '@/services/services';
 
 export const locale: DeviceLocale = {
   getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),

@@ -1,7 +1,8 @@
 import * as Location from 'expo-location';
 
-import type { LocationProvider } from '../location';
-import { runSafely } from '../logger';
+import type { LocationProvider } from '@/services/location';
+import { runSafely } from '@/services/logger';
+
 import { toFix } from './fix';
 import { logger } from './logger';
 import { toPermissionStatus } from './permission-status';

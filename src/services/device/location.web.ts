@@ -1,6 +1,7 @@
-import type { Fix, LocationProvider } from '../location';
-import { runSafely } from '../logger';
-import type { PermissionStatus } from '../system-settings';
+import type { Fix, LocationProvider } from '@/services/location';
+import { runSafely } from '@/services/logger';
+import type { PermissionStatus } from '@/services/system-settings';
+
 import { clock } from './clock';
 import { toFix } from './fix';
 import { logger } from './logger';

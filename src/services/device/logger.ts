@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Logger } from '../logger';
+import type { Logger } from '@/services/logger';
 
 /** An allowlist. Messages and other properties can quote a position, a token or an address. */
 const loggedErrorSchema = z.object({

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@nearhand/domain/geo';
 
-import type { MapMarker, TileMapProps } from '../maps';
+import type { MapMarker, TileMapProps } from '@/services/maps';
 
 export const STYLE_URLS: Record<TileMapProps['colorScheme'], string> = {
   light: 'mapbox://styles/mapbox/streets-v12',

@@ -2,7 +2,8 @@ import Mapbox from '@rnmapbox/maps';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { TileMapProps } from '../maps';
+import type { TileMapProps } from '@/services/maps';
+
 import {
   buildRouteLine,
   CAMERA_PADDING,

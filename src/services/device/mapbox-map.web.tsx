@@ -4,7 +4,8 @@ import mapboxgl from 'mapbox-gl';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 
-import type { MapMarker, TileMapProps } from '../maps';
+import type { MapMarker, TileMapProps } from '@/services/maps';
+
 import {
   buildRouteLine,
   CAMERA_PADDING,

@@ -2,7 +2,7 @@ import { formatDegrees } from '@nearhand/domain/geo';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
-import type { MapsApp } from '../maps';
+import type { MapsApp } from '@/services/maps';
 
 export const mapsApp: MapsApp = {
   async openDirections({ lat, lon }) {

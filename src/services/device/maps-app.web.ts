@@ -1,6 +1,6 @@
 import { formatDegrees } from '@nearhand/domain/geo';
 
-import type { MapsApp } from '../maps';
+import type { MapsApp } from '@/services/maps';
 
 export const mapsApp: MapsApp = {
   async openDirections({ lat, lon }) {

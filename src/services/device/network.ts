@@ -1,7 +1,7 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { fetch } from 'expo/fetch';
 
-import type { Network } from '../network';
+import type { Network } from '@/services/network';
 
 /** A handover between Wi-Fi and cellular counts, because it breaks open connections. */
 function hasReconnected(previous: NetInfoState, current: NetInfoState): boolean {

@@ -1,4 +1,4 @@
-import type { Network } from '../network';
+import type { Network } from '@/services/network';
 
 export function createNetwork(apiUrl: string): Network {
   return {

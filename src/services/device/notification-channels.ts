@@ -7,7 +7,7 @@ import {
   type NotificationContentInput,
 } from 'expo-notifications';
 
-import type { NotificationChannel } from '../notifier';
+import type { NotificationChannel } from '@/services/notifier';
 
 interface ChannelDefinition {
   /** Android fixes a channel's sound and importance on creation: changing them needs a new id. */

@@ -1,8 +1,11 @@
 import * as Notifications from 'expo-notifications';
 
 import { createEmitter } from '@/lib/emitter';
-
-import { type NotificationTarget, notificationTargetSchema, type Notifier } from '../notifier';
+import {
+  type NotificationTarget,
+  notificationTargetSchema,
+  type Notifier,
+} from '@/services/notifier';
 
 export function createTapSubscriber(): Notifier['onTap'] {
   const taps = createEmitter<NotificationTarget>();

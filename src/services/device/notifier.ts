@@ -6,7 +6,8 @@ import type {
   NotificationAccess,
   NotificationChannel,
   Notifier,
-} from '../notifier';
+} from '@/services/notifier';
+
 import { CHANNELS } from './notification-channels';
 import { createTapSubscriber } from './notification-taps';
 import { toPermissionStatus } from './permission-status';

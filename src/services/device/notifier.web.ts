@@ -1,7 +1,7 @@
 import { createEmitter } from '@/lib/emitter';
+import type { NotificationTarget, Notifier } from '@/services/notifier';
+import type { PermissionStatus } from '@/services/system-settings';
 
-import type { NotificationTarget, Notifier } from '../notifier';
-import type { PermissionStatus } from '../system-settings';
 import { playSound } from './sounds.web';
 
 function getPermission(): PermissionStatus {

@@ -1,6 +1,6 @@
 import type { PermissionResponse } from 'expo';
 
-import type { PermissionStatus } from '../system-settings';
+import type { PermissionStatus } from '@/services/system-settings';
 
 /** Android reports `denied` even while it would still prompt, so `canAskAgain` decides. */
 export function toPermissionStatus({ status, canAskAgain }: PermissionResponse): PermissionStatus {

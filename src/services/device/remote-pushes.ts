@@ -2,9 +2,9 @@ import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 
 import { createEmitter } from '@/lib/emitter';
+import { runSafely } from '@/services/logger';
+import type { Notifier } from '@/services/notifier';
 
-import { runSafely } from '../logger';
-import type { Notifier } from '../notifier';
 import { logger } from './logger';
 
 /** The system stores this name, so it must stay the same in every release. */

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
-import type { Sharing } from '../services';
+import type { Sharing } from '@/services/services';
 
 export const sharing: Sharing = {
   async copyText(text) {

@@ -1,4 +1,4 @@
-import type { Sharing } from '../services';
+import type { Sharing } from '@/services/services';
 
 async function shareText(text: string): Promise<void> {
   try {

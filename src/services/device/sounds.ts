@@ -1,7 +1,8 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
-import type { SoundName, SoundPlayer } from '../feedback';
-import { runSafely } from '../logger';
+import type { SoundName, SoundPlayer } from '@/services/feedback';
+import { runSafely } from '@/services/logger';
+
 import { logger } from './logger';
 import { SOUND_ASSETS } from './sound-assets';
 

@@ -1,5 +1,6 @@
-import type { SoundName, SoundPlayer } from '../feedback';
-import { runSafely } from '../logger';
+import type { SoundName, SoundPlayer } from '@/services/feedback';
+import { runSafely } from '@/services/logger';
+
 import { logger } from './logger';
 import { SOUND_ASSETS } from './sound-assets';
 

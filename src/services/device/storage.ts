@@ -2,7 +2,8 @@ import { getRandomValues } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
 import { createMMKV, deleteMMKV, type MMKV } from 'react-native-mmkv';
 
-import type { KeyValueStorage } from '../storage';
+import type { KeyValueStorage } from '@/services/storage';
+
 import { KEYCHAIN_OPTIONS } from './keychain-options';
 
 const MMKV_ID = 'nearhand';

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../storage';
+import type { KeyValueStorage } from '@/services/storage';
 
 const KEY_PREFIX = 'nearhand.';
 

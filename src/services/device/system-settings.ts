@@ -2,7 +2,8 @@ import Constants from 'expo-constants';
 import { openSettings, sendIntent } from 'expo-linking';
 import { AppState, Platform } from 'react-native';
 
-import type { SettingsPage, SystemSettings } from '../system-settings';
+import type { SettingsPage, SystemSettings } from '@/services/system-settings';
+
 import { lifecycle } from './lifecycle';
 import { CHANNELS } from './notification-channels';
 

@@ -1,5 +1,6 @@
-import { runSafely } from '../logger';
-import type { SystemSettings } from '../system-settings';
+import { runSafely } from '@/services/logger';
+import type { SystemSettings } from '@/services/system-settings';
+
 import { logger } from './logger';
 
 const PERMISSION_NAMES: PermissionName[] = ['geolocation', 'notifications'];

@@ -1,7 +1,7 @@
 import { lazy, type ReactElement, Suspense } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import type { TileMap, TileMapProps } from '../maps';
+import type { TileMap, TileMapProps } from '@/services/maps';
 
 /** Mapbox is neither loaded nor given `token` until the first map is rendered. */
 export function createTileMap(token: string): TileMap {

@@ -1,6 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 
-import type { TokenStorage } from '../storage';
+import type { TokenStorage } from '@/services/storage';
+
 import { KEYCHAIN_OPTIONS } from './keychain-options';
 
 const TOKEN_ITEM_NAME = 'session-token';

@@ -1,4 +1,5 @@
-import type { TokenStorage } from '../storage';
+import type { TokenStorage } from '@/services/storage';
+
 import { createStorage } from './storage.web';
 
 const TOKEN_ITEM_NAME = 'session-token';

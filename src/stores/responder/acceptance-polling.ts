@@ -1,12 +1,12 @@
 import { POLL_INTERVAL_MS } from '@nearhand/domain/limits';
 
 import { isRefusal } from '@/api/api-error';
+import type { Core } from '@/stores/core';
+import { runWhenReachable } from '@/stores/retry-triggers';
 
-import type { Core } from '../core';
 import type { OfferRepository } from './offer-repository';
 import { findAcceptance } from './offer-selectors';
 import type { Outbox } from './outbox';
-import { runWhenReachable } from '@/stores/retry-triggers';
 
 /** Keeps the active acceptance's task and note current. Without one, no timer runs. */
 export function startAcceptancePolling(

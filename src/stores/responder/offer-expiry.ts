@@ -1,7 +1,8 @@
 import { HOUR_MS } from '@nearhand/domain/duration';
 import { INCIDENT_TTL_MS, OFFER_TTL_MS } from '@nearhand/domain/limits';
 
-import type { Core } from '../core';
+import type { Core } from '@/stores/core';
+
 import type { Offer } from './offer';
 import type { OfferRepository } from './offer-repository';
 import { listActiveOffers } from './offer-selectors';

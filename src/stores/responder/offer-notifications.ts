@@ -5,11 +5,11 @@ import { USABLE_FIX_MAX_AGE_MS } from '@nearhand/domain/limits';
 import { resolveWithin } from '@/lib/clock';
 import { runSafely } from '@/services/logger';
 import type { LocalNotification } from '@/services/notifier';
+import type { AlertStore } from '@/stores/alert/alert-store';
+import { isTestAlarm } from '@/stores/alert/running-alert';
+import type { Core } from '@/stores/core';
+import { findNotificationProblem } from '@/stores/permission-problems';
 
-import type { AlertStore } from '../alert/alert-store';
-import { isTestAlarm } from '../alert/running-alert';
-import type { Core } from '../core';
-import { findNotificationProblem } from '../permission-problems';
 import type { FinishedOffer, Offer, OpenOffer } from './offer';
 import type { OfferRepository } from './offer-repository';
 import { findAcceptance, needsStandDown } from './offer-selectors';

@@ -4,8 +4,8 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import type { Services } from '@/services/services';
+import { createPersistedStore } from '@/stores/persisted-store';
 
-import { createPersistedStore } from '../persisted-store';
 import { applyOfferEvent, type Offer, type OfferEvent, offerSchema } from './offer';
 import { findOffer } from './offer-selectors';
 

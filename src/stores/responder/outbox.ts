@@ -4,9 +4,9 @@ import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { isRefusal } from '@/api/api-error';
+import type { Core } from '@/stores/core';
+import { createPersistedStore } from '@/stores/persisted-store';
 
-import type { Core } from '../core';
-import { createPersistedStore } from '../persisted-store';
 import { coordinatesSchema, type Outcome } from './offer';
 import type { OfferRepository } from './offer-repository';
 

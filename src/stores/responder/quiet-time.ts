@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Core } from '../core';
-import { createPersistedStore } from '../persisted-store';
+import type { Core } from '@/stores/core';
+import { createPersistedStore } from '@/stores/persisted-store';
 
 const MINUTES_PER_DAY = 24 * 60;
 

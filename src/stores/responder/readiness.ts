@@ -1,15 +1,15 @@
 import type { Profile } from '@nearhand/domain/contract/profile';
 import { HOUR_MS } from '@nearhand/domain/duration';
 
-import type { ConnectionStatus } from '../connection';
+import type { ConnectionStatus } from '@/stores/connection';
 import {
   findBackgroundLocationProblem,
   findDoNotDisturbProblem,
   findLocationProblem,
   findNotificationProblem,
   type PermissionProblem,
-} from '../permission-problems';
-import type { PermissionsState } from '../permissions';
+} from '@/stores/permission-problems';
+import type { PermissionsState } from '@/stores/permissions';
 
 const STALE_FIX_AGE_MS = HOUR_MS;
 

@@ -4,8 +4,7 @@ import { USABLE_FIX_MAX_AGE_MS } from '@nearhand/domain/limits';
 
 import { resolveWithin } from '@/lib/clock';
 import { runSafely } from '@/services/logger';
-
-import type { Core } from '../core';
+import type { Core } from '@/stores/core';
 import { runWhenReachable } from '@/stores/retry-triggers';
 
 /** A fix that takes longer corrects the country afterwards. */

@@ -2,8 +2,10 @@ import type { Coordinates } from '@nearhand/domain/geo';
 import { USABLE_FIX_MAX_AGE_MS } from '@nearhand/domain/limits';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { AlertStore } from '../alert/alert-store';
-import type { Core } from '../core';
+import type { AlertStore } from '@/stores/alert/alert-store';
+import type { Core } from '@/stores/core';
+import { runWhenReachable } from '@/stores/retry-triggers';
+
 import { startAcceptancePolling } from './acceptance-polling';
 import type { OpenOffer } from './offer';
 import { startOfferExpiry } from './offer-expiry';
@@ -13,7 +15,6 @@ import { canAcceptOffer, findAcceptance } from './offer-selectors';
 import { createOutbox, type OutboxState } from './outbox';
 import { createQuietTimeStore, type QuietTimeStore } from './quiet-time';
 import { createResponderSwitch, type ResponderSwitch } from './responder-switch';
-import { runWhenReachable } from '@/stores/retry-triggers';
 import { createServerEventHandler } from './server-events';
 
 /** The volunteer's side. Each answer takes effect on the phone at once and is delivered later. */

@@ -4,8 +4,8 @@ import { computeDistanceM } from '@nearhand/domain/geo';
 import { CURRENT_FIX_MAX_AGE_MS, OFFER_TTL_MS } from '@nearhand/domain/limits';
 
 import { resolveWithin } from '@/lib/clock';
+import type { Core } from '@/stores/core';
 
-import type { Core } from '../core';
 import { createOffer } from './offer';
 import type { OfferRepository } from './offer-repository';
 import type { QuietTimeStore } from './quiet-time';

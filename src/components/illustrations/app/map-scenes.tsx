@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Avatar } from '../parts/avatar';
-import { SECOND_VOLUNTEER, VOLUNTEER } from '../parts/characters';
-import { StreetMap } from '../parts/scenery';
-import { Box, Disc, Group, Stroke } from '../parts/shapes';
-import { CheckMark, Pin } from '../parts/symbols';
+import { Avatar } from '@/components/illustrations/parts/avatar';
+import { SECOND_VOLUNTEER, VOLUNTEER } from '@/components/illustrations/parts/characters';
+import { StreetMap } from '@/components/illustrations/parts/scenery';
+import { Box, Disc, Group, Stroke } from '@/components/illustrations/parts/shapes';
+import { CheckMark, Pin } from '@/components/illustrations/parts/symbols';
 
 export function VolunteersComingScene(): ReactElement {
   return (

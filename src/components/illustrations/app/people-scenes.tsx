@@ -1,13 +1,25 @@
 import type { ReactElement } from 'react';
 
-import { Avatar } from '../parts/avatar';
-import { CALLER, type Character, SECOND_VOLUNTEER, VOLUNTEER } from '../parts/characters';
-import { Person, type Pose } from '../parts/person';
-import { Phone } from '../parts/phone';
-import { STANDING_SIDEWAYS, WAVING } from '../parts/poses';
-import { Ground, Tree } from '../parts/scenery';
-import { Box, Disc, Group, Shape, Stroke, type Transform } from '../parts/shapes';
-import { Handset, Heart, Pin, SoundWaves } from '../parts/symbols';
+import { Avatar } from '@/components/illustrations/parts/avatar';
+import {
+  CALLER,
+  type Character,
+  SECOND_VOLUNTEER,
+  VOLUNTEER,
+} from '@/components/illustrations/parts/characters';
+import { Person, type Pose } from '@/components/illustrations/parts/person';
+import { Phone } from '@/components/illustrations/parts/phone';
+import { STANDING_SIDEWAYS, WAVING } from '@/components/illustrations/parts/poses';
+import { Ground, Tree } from '@/components/illustrations/parts/scenery';
+import {
+  Box,
+  Disc,
+  Group,
+  Shape,
+  Stroke,
+  type Transform,
+} from '@/components/illustrations/parts/shapes';
+import { Handset, Heart, Pin, SoundWaves } from '@/components/illustrations/parts/symbols';
 
 const DISPATCHER: Character = {
   ...SECOND_VOLUNTEER,

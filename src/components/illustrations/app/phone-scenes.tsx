@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { CALLER, VOLUNTEER } from '../parts/characters';
-import { ReachingHand } from '../parts/hand';
-import { Phone } from '../parts/phone';
-import { Box, Disc, Group, Shape, Stroke } from '../parts/shapes';
-import { CheckMark, Handset, Pin, SoundWaves } from '../parts/symbols';
+import { CALLER, VOLUNTEER } from '@/components/illustrations/parts/characters';
+import { ReachingHand } from '@/components/illustrations/parts/hand';
+import { Phone } from '@/components/illustrations/parts/phone';
+import { Box, Disc, Group, Shape, Stroke } from '@/components/illustrations/parts/shapes';
+import { CheckMark, Handset, Pin, SoundWaves } from '@/components/illustrations/parts/symbols';
 
 type Mode = 'real' | 'test';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { CALLER, SECOND_VOLUNTEER, VOLUNTEER } from '../parts/characters';
-import { Defibrillator } from '../parts/defibrillator';
-import { Person } from '../parts/person';
-import { RUNNING, WAVING } from '../parts/poses';
-import { Street } from '../parts/scenery';
-import { Box, Disc, Group, Shape, Stroke } from '../parts/shapes';
-import { Heart, Pin } from '../parts/symbols';
+import { CALLER, SECOND_VOLUNTEER, VOLUNTEER } from '@/components/illustrations/parts/characters';
+import { Defibrillator } from '@/components/illustrations/parts/defibrillator';
+import { Person } from '@/components/illustrations/parts/person';
+import { RUNNING, WAVING } from '@/components/illustrations/parts/poses';
+import { Street } from '@/components/illustrations/parts/scenery';
+import { Box, Disc, Group, Shape, Stroke } from '@/components/illustrations/parts/shapes';
+import { Heart, Pin } from '@/components/illustrations/parts/symbols';
 
 export function HelpNearbyScene(): ReactElement {
   return (

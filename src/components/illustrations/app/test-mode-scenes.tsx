@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { Avatar } from '../parts/avatar';
-import { ADULT_PATIENT, CALLER, SECOND_VOLUNTEER, VOLUNTEER } from '../parts/characters';
-import { Phone } from '../parts/phone';
-import { Box, Disc, Group, Shape, Stroke } from '../parts/shapes';
-import { CheckMark, Handset } from '../parts/symbols';
+import { Avatar } from '@/components/illustrations/parts/avatar';
+import {
+  ADULT_PATIENT,
+  CALLER,
+  SECOND_VOLUNTEER,
+  VOLUNTEER,
+} from '@/components/illustrations/parts/characters';
+import { Phone } from '@/components/illustrations/parts/phone';
+import { Box, Disc, Group, Shape, Stroke } from '@/components/illustrations/parts/shapes';
+import { CheckMark, Handset } from '@/components/illustrations/parts/symbols';
 
 const KEYPAD_KEYS = [-16, 10, 36].flatMap((y) => [-26, 0, 26].map((x) => `M${x} ${y}h.1`)).join('');
 

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { VOLUNTEER } from '../parts/characters';
-import { Person, type Pose } from '../parts/person';
-import { Phone } from '../parts/phone';
-import { Ground } from '../parts/scenery';
-import { Disc, Group, Stroke } from '../parts/shapes';
-import { Handset, SoundWaves } from '../parts/symbols';
+import { VOLUNTEER } from '@/components/illustrations/parts/characters';
+import { Person, type Pose } from '@/components/illustrations/parts/person';
+import { Phone } from '@/components/illustrations/parts/phone';
+import { Ground } from '@/components/illustrations/parts/scenery';
+import { Disc, Group, Stroke } from '@/components/illustrations/parts/shapes';
+import { Handset, SoundWaves } from '@/components/illustrations/parts/symbols';
+
 import { type AgeGroup, LyingPatient } from './lying-patient';
 
 const KNEELING: Pose = {

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { ADULT_PATIENT, CHILD_PATIENT, INFANT_PATIENT } from '../parts/characters';
-import { buildLimbPath } from '../parts/geometry';
-import { Head } from '../parts/head';
-import { Group, Shape, Stroke } from '../parts/shapes';
+import {
+  ADULT_PATIENT,
+  CHILD_PATIENT,
+  INFANT_PATIENT,
+} from '@/components/illustrations/parts/characters';
+import { buildLimbPath } from '@/components/illustrations/parts/geometry';
+import { Head } from '@/components/illustrations/parts/head';
+import { Group, Shape, Stroke } from '@/components/illustrations/parts/shapes';
 
 // These patients are seen from above. From the front, their right is the viewer's left.
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ADULT_PATIENT, VOLUNTEER } from '../parts/characters';
-import { ReachingHand } from '../parts/hand';
-import { Ground } from '../parts/scenery';
-import { Box, Disc, Group, Shape, Stroke } from '../parts/shapes';
-import { Arrow } from '../parts/symbols';
+import { ADULT_PATIENT, VOLUNTEER } from '@/components/illustrations/parts/characters';
+import { ReachingHand } from '@/components/illustrations/parts/hand';
+import { Ground } from '@/components/illustrations/parts/scenery';
+import { Box, Disc, Group, Shape, Stroke } from '@/components/illustrations/parts/shapes';
+import { Arrow } from '@/components/illustrations/parts/symbols';
 
 /** The hip is at the left edge. The wound is on the thigh, well above the knee. */
 function WoundedLeg(): ReactElement {

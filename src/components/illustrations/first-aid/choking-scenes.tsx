@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { ADULT_PATIENT, INFANT_PATIENT, VOLUNTEER } from '../parts/characters';
-import { buildLimbPath } from '../parts/geometry';
-import { Hand, ReachingHand } from '../parts/hand';
-import { Head } from '../parts/head';
-import { Person, type Pose } from '../parts/person';
-import { STANDING_SIDEWAYS } from '../parts/poses';
-import { Group, Shape, Stroke } from '../parts/shapes';
-import { Arrow, Target } from '../parts/symbols';
+import {
+  ADULT_PATIENT,
+  INFANT_PATIENT,
+  VOLUNTEER,
+} from '@/components/illustrations/parts/characters';
+import { buildLimbPath } from '@/components/illustrations/parts/geometry';
+import { Hand, ReachingHand } from '@/components/illustrations/parts/hand';
+import { Head } from '@/components/illustrations/parts/head';
+import { Person, type Pose } from '@/components/illustrations/parts/person';
+import { STANDING_SIDEWAYS } from '@/components/illustrations/parts/poses';
+import { Group, Shape, Stroke } from '@/components/illustrations/parts/shapes';
+import { Arrow, Target } from '@/components/illustrations/parts/symbols';
 
 const COUGHING: Pose = {
   ...STANDING_SIDEWAYS,

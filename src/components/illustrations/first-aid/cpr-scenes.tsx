@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { VOLUNTEER } from '../parts/characters';
-import { ReachingHand } from '../parts/hand';
-import { Person, type Pose } from '../parts/person';
-import { Ground } from '../parts/scenery';
-import { Group } from '../parts/shapes';
-import { Arrow, Target } from '../parts/symbols';
+import { VOLUNTEER } from '@/components/illustrations/parts/characters';
+import { ReachingHand } from '@/components/illustrations/parts/hand';
+import { Person, type Pose } from '@/components/illustrations/parts/person';
+import { Ground } from '@/components/illustrations/parts/scenery';
+import { Group } from '@/components/illustrations/parts/shapes';
+import { Arrow, Target } from '@/components/illustrations/parts/symbols';
+
 import { AdultTorso } from './bare-torsos';
 import { type AgeGroup, LyingPatient } from './lying-patient';
 import { TwoThumbHold } from './two-thumb-hold';

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { ADULT_PATIENT, VOLUNTEER } from '../parts/characters';
-import { Defibrillator, ElectrodePad } from '../parts/defibrillator';
-import { ReachingHand } from '../parts/hand';
-import { Person, type Pose } from '../parts/person';
-import { Ground } from '../parts/scenery';
-import { Group, Stroke } from '../parts/shapes';
-import { SoundWaves } from '../parts/symbols';
+import { ADULT_PATIENT, VOLUNTEER } from '@/components/illustrations/parts/characters';
+import { Defibrillator, ElectrodePad } from '@/components/illustrations/parts/defibrillator';
+import { ReachingHand } from '@/components/illustrations/parts/hand';
+import { Person, type Pose } from '@/components/illustrations/parts/person';
+import { Ground } from '@/components/illustrations/parts/scenery';
+import { Group, Stroke } from '@/components/illustrations/parts/shapes';
+import { SoundWaves } from '@/components/illustrations/parts/symbols';
+
 import { AdultTorso, ChildTorso } from './bare-torsos';
 import { SUPINE } from './lying-patient';
 

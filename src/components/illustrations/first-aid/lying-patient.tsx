@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { ADULT_PATIENT, CHILD_PATIENT, INFANT_PATIENT } from '../parts/characters';
-import { buildLimbPath } from '../parts/geometry';
-import { Head } from '../parts/head';
-import { Person, type Pose } from '../parts/person';
-import { Group, Shape } from '../parts/shapes';
+import {
+  ADULT_PATIENT,
+  CHILD_PATIENT,
+  INFANT_PATIENT,
+} from '@/components/illustrations/parts/characters';
+import { buildLimbPath } from '@/components/illustrations/parts/geometry';
+import { Head } from '@/components/illustrations/parts/head';
+import { Person, type Pose } from '@/components/illustrations/parts/person';
+import { Group, Shape } from '@/components/illustrations/parts/shapes';
 
 export type AgeGroup = 'adult' | 'child' | 'infant';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { ADULT_PATIENT, VOLUNTEER } from '../parts/characters';
-import { ReachingHand } from '../parts/hand';
-import type { ArmPose, LegPose } from '../parts/limbs';
-import { Person, type Pose } from '../parts/person';
-import { Box, Group } from '../parts/shapes';
-import { Arrow } from '../parts/symbols';
+import { ADULT_PATIENT, VOLUNTEER } from '@/components/illustrations/parts/characters';
+import { ReachingHand } from '@/components/illustrations/parts/hand';
+import type { ArmPose, LegPose } from '@/components/illustrations/parts/limbs';
+import { Person, type Pose } from '@/components/illustrations/parts/person';
+import { Box, Group } from '@/components/illustrations/parts/shapes';
+import { Arrow } from '@/components/illustrations/parts/symbols';
 
 // These scenes are seen from above. The rescuer kneels at the bottom edge.
 

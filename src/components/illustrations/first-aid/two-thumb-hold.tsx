@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { VOLUNTEER } from '../parts/characters';
-import { Group, Shape, Stroke, type Transform } from '../parts/shapes';
-import { Target } from '../parts/symbols';
+import { VOLUNTEER } from '@/components/illustrations/parts/characters';
+import { Group, Shape, Stroke, type Transform } from '@/components/illustrations/parts/shapes';
+import { Target } from '@/components/illustrations/parts/symbols';
+
 import { InfantTorso } from './bare-torsos';
 
 function EncirclingHand(transform: Transform): ReactElement {
