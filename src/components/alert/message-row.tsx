@@ -16,6 +16,8 @@ import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRuntime } from '@/hooks/use-runtime';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { ZERO_WIDTH_SPACE } from '@/lib/i18n/formatters';
 import {
   getMessageRecipient,
   getMessageStatus,
@@ -34,14 +36,22 @@ const STATUS_ICONS: Record<MessageStatus, LucideIcon> = {
   unsupported: MessageSquareOff,
 };
 
+/** A test number is wider than a narrow row, where it would leave one digit on the next line. */
+function useRecipientText(alert: RunningAlert): string {
+  const { isNarrow } = useWindowLayout();
+  const number = getMessageRecipient(alert);
+  return useFormatters().formatLeftToRight(
+    isNarrow ? number.replace(/\B\d{6}$/, `${ZERO_WIDTH_SPACE}$&`) : number,
+  );
+}
+
 export function MessageRow({ alert }: { alert: RunningAlert }): ReactElement {
   const { t } = useTranslation();
-  const { formatLeftToRight } = useFormatters();
   const { openComposer, retryMessage } = useRuntime().alert;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const status = getMessageStatus(alert);
-  const number = formatLeftToRight(getMessageRecipient(alert));
+  const number = useRecipientText(alert);
   const statusText = t(`alert.message.statuses.${status}`, { number });
   useAnnouncement(statusText, { onlyOnChange: true });
 

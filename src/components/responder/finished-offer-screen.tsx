@@ -17,6 +17,7 @@ import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDeliveryStatus } from '@/hooks/use-delivery-status';
 import { useRuntime } from '@/hooks/use-runtime';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { navigateBack } from '@/lib/navigation';
 import type { FinishedOffer } from '@/stores/responder/offer';
 
@@ -24,11 +25,12 @@ import { FalseAlarmReport } from './false-alarm-report';
 
 function ClosingCard({ isTest }: { isTest: boolean }): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useWindowLayout();
   const mode = isTest ? 'test' : 'real';
   return (
     <Card className="gap-2">
       <View className="flex-row items-center gap-2">
-        <Icon as={HeartHandshake} color="successContent" />
+        {isNarrow ? null : <Icon as={HeartHandshake} color="successContent" />}
         <Text variant="heading" headingLevel={2}>
           {t(`navigate.closing.${mode}.title`)}
         </Text>

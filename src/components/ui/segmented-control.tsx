@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -31,6 +32,7 @@ export function SegmentedControl<Value extends string>({
   isDisabled = false,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const { isNarrow } = useWindowLayout();
   return (
     <View role="radiogroup" aria-label={label} className="shrink flex-row rounded-xl bg-subtle">
       {options.map(({ color = 'primary', ...option }) => {
@@ -43,7 +45,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
-            className="min-h-12 shrink grow flex-row items-center justify-center gap-1.5 rounded-xl px-3.5 py-1"
+            className={`min-h-12 shrink grow flex-row items-center justify-center gap-1.5 rounded-xl py-1 ${isNarrow ? 'px-2' : 'px-3.5'}`}
             style={{ backgroundColor: colors[background] }}
           >
             {option.icon ? <Icon as={option.icon} color={content} size={20} /> : null}

@@ -2,7 +2,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@nearhand/domain/duration
 import { getTextDirection, matchLanguage } from '@nearhand/domain/languages';
 import type { TFunction } from 'i18next';
 
-const ZERO_WIDTH_SPACE = '\u200B';
+/** Lets a line wrap without a hyphen. */
+export const ZERO_WIDTH_SPACE = '\u200B';
 
 /** Built only on the parts of Intl that Hermes implements. */
 export interface Formatters {
