@@ -15,7 +15,7 @@ export default {
         'bench/server/entries/*.ts',
       ],
       ignoreDependencies: [
-        // Pins one copy for gluestack, which otherwise installs 23.
+        // Pins one copy for gluestack, which otherwise installs one per dependency.
         'react-aria',
         // Used by `expo prebuild`.
         'expo-splash-screen',

@@ -4,7 +4,6 @@ import { type ReactElement, useMemo } from 'react';
 import { AlertRestoration } from '@/components/alert/alert-restoration';
 import { ComposerDeferral } from '@/components/alert/composer-deferral';
 import { OfferRouting } from '@/components/responder/offer-routing';
-import { OverlayProvider } from '@/components/ui/sheet-modal';
 import { useEntryStage } from '@/hooks/use-entry-stage';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -24,34 +23,32 @@ export function RootNavigator(): ReactElement {
   return (
     <ThemeProvider value={navigationTheme}>
       <LocaleProvider direction={direction}>
-        <OverlayProvider>
-          <Stack
-            screenOptions={{
-              headerShown: false,
-              animation: prefersReducedMotion ? 'none' : 'default',
-            }}
-          >
-            <Stack.Screen name="(tabs)" options={{ animation: 'none' }} />
-            <Stack.Protected guard={stage === 'onboarding'}>
-              <Stack.Screen name="onboarding" />
-            </Stack.Protected>
-            <Stack.Protected guard={stage === 'signIn'}>
-              <Stack.Screen name="sign-in" />
-            </Stack.Protected>
-            <Stack.Protected guard={stage === 'signedIn'}>
-              <Stack.Screen name="request/[id]" options={{ animation: 'none' }} />
-              <Stack.Screen name="navigate/[id]" options={{ animation: 'none' }} />
-              <Stack.Screen name="drill/[id]" />
-              <Stack.Screen name="country" />
-              <Stack.Screen name="test-number" />
-              <Stack.Screen name="donate" />
-            </Stack.Protected>
-            <Stack.Screen name="alert" options={{ animation: 'none' }} />
-          </Stack>
-          <AlertRestoration />
-          <ComposerDeferral />
-          <OfferRouting />
-        </OverlayProvider>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            animation: prefersReducedMotion ? 'none' : 'default',
+          }}
+        >
+          <Stack.Screen name="(tabs)" options={{ animation: 'none' }} />
+          <Stack.Protected guard={stage === 'onboarding'}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+          <Stack.Protected guard={stage === 'signIn'}>
+            <Stack.Screen name="sign-in" />
+          </Stack.Protected>
+          <Stack.Protected guard={stage === 'signedIn'}>
+            <Stack.Screen name="request/[id]" options={{ animation: 'none' }} />
+            <Stack.Screen name="navigate/[id]" options={{ animation: 'none' }} />
+            <Stack.Screen name="drill/[id]" />
+            <Stack.Screen name="country" />
+            <Stack.Screen name="test-number" />
+            <Stack.Screen name="donate" />
+          </Stack.Protected>
+          <Stack.Screen name="alert" options={{ animation: 'none' }} />
+        </Stack>
+        <AlertRestoration />
+        <ComposerDeferral />
+        <OfferRouting />
       </LocaleProvider>
     </ThemeProvider>
   );

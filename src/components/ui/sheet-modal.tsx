@@ -1,23 +1,11 @@
-import { createModal } from '@gluestack-ui/core/modal/creator';
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+// React Native's own modal, because gluestack's cannot be given `supportedOrientations`.
+import { type ReactElement, useEffect } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme';
 
 import { KeyboardInsetView } from './keyboard';
 import type { SheetModalProps } from './sheet-modal-props';
-
-export { OverlayProvider } from '@gluestack-ui/core/overlay/creator';
-
-const Modal = createModal({
-  Root: KeyboardInsetView,
-  Backdrop: Pressable,
-  Content: View,
-  Header: View,
-  Body: View,
-  Footer: View,
-  CloseButton: Pressable,
-});
 
 /** Shows `children` at the bottom of the window, above a scrim. */
 export function SheetModal({
@@ -28,24 +16,38 @@ export function SheetModal({
   children,
 }: SheetModalProps): ReactElement {
   const { colors, direction } = useTheme();
+  // A field of the screen behind the sheet may still have the focus.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
-      isOpen
-      onClose={onClose}
-      // Only a native modal hides the screen behind it from TalkBack and VoiceOver.
-      useRNModal
+      transparent
+      statusBarTranslucent
       // iOS refuses to present the next sheet, or the composer, while a modal is fading out.
-      animationPreset="none"
-      style={{ flex: 1, justifyContent: 'flex-end', paddingTop: topOffset, direction }}
+      animationType="none"
+      // By default, an iPhone in landscape rotates to portrait for a modal.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
     >
-      <Modal.Backdrop
-        aria-hidden
-        tabIndex={-1}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-      />
-      <Modal.Content role={role} aria-label={label} style={{ flexShrink: 1 }}>
-        {children}
-      </Modal.Content>
+      <KeyboardInsetView
+        style={{ flex: 1, justifyContent: 'flex-end', paddingTop: topOffset, direction }}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        />
+        <View
+          aria-modal
+          role={role}
+          aria-label={label}
+          onAccessibilityEscape={onClose}
+          style={{ flexShrink: 1 }}
+        >
+          {children}
+        </View>
+      </KeyboardInsetView>
     </Modal>
   );
 }

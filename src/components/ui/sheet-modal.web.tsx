@@ -1,11 +1,9 @@
-// A <dialog> traps the focus by itself. gluestack's modal would add react-aria to the web bundle.
+// A <dialog> traps the focus by itself.
 import { type CSSProperties, type ReactElement, useCallback, useState } from 'react';
 
 import { useTheme } from '@/hooks/use-theme';
 
 import type { SheetModalProps } from './sheet-modal-props';
-
-export { Fragment as OverlayProvider } from 'react';
 
 const FULL_WINDOW_STYLE: CSSProperties = {
   display: 'flex',

@@ -21,7 +21,7 @@ interface SheetProps {
   role?: 'dialog' | 'alertdialog';
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
-  /** Mounted only while the sheet is open, and outside the navigator. */
+  /** Mounted only while the sheet is open. */
   children?: ReactNode;
 }
 
