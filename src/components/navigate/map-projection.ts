@@ -58,6 +58,7 @@ export function createProjection(
   const yExtent = computeExtent(offsets.map(({ y }) => y));
   const innerWidth = computeInnerLength(width, 2 * PADDING.horizontal);
   const innerHeight = computeInnerLength(height, PADDING.top + PADDING.bottom);
+  const centerY = (PADDING.top + height - PADDING.bottom) / 2;
   const metersPerPixel = Math.max(
     xExtent.span / innerWidth,
     yExtent.span / innerHeight,
@@ -70,7 +71,7 @@ export function createProjection(
       const { x, y } = computeOffset(origin, position);
       return {
         x: width / 2 + (x - xExtent.center) / metersPerPixel,
-        y: PADDING.top + innerHeight / 2 + (y - yExtent.center) / metersPerPixel,
+        y: centerY + (y - yExtent.center) / metersPerPixel,
       };
     },
     scaleBar: { distanceM: scaleDistanceM, width: scaleDistanceM / metersPerPixel },
