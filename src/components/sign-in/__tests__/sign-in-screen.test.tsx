@@ -41,7 +41,7 @@ describe('the e-mail step', () => {
     await submitEmail(' Name@Example.org ');
 
     expect(server.mails).toMatchObject([{ to: EMAIL }]);
-    expect(screen.getByText(/We sent a code to name@example.org/)).toBeOnTheScreen();
+    expect(screen.getByText(/We sent a code to name\u200B@example\u200B.org/)).toBeOnTheScreen();
   });
 
   it('explains an incomplete address and keeps it', async () => {
