@@ -20,6 +20,19 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset has no types.
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Each of these unused plugins sets variables on every element, which slows a browser's styling.
+  corePlugins: {
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    contain: false,
+    filter: false,
+    fontVariantNumeric: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    transform: false,
+  },
   theme: {
     colors: { ...colors, transparent: 'transparent' },
     spacing,
