@@ -14,17 +14,19 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useDirections } from '@/hooks/use-directions';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 
 function AedCard({ aed }: { aed: Aed }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDistance } = useFormatters();
   const { openDirections, errorMessage } = useDirections(aed);
+  const { isNarrow } = useWindowLayout();
   const name = aed.name ?? t('navigate.aeds.unnamed');
   const importDate = formatDate(Date.parse(aed.importedAt));
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <IconCircle icon={Zap} tone="success" />
+        {isNarrow ? null : <IconCircle icon={Zap} tone="success" />}
         <View className="flex-1">
           <Text variant="label" headingLevel={3}>
             {name}
