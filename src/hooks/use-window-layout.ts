@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { useTheme } from './use-theme';
 
-const NARROW_WIDTH = 240;
+const NARROW_WIDTH = 264;
 const SHORT_HEIGHT = 740;
 const TALL_HEIGHT = 1000;
 const LANDSCAPE_PHONE_HEIGHT = 500;

@@ -32,7 +32,9 @@ const SOFT_HYPHEN = '\u00AD';
 
 const textStyle = tva({
   base: 'shrink web:[overflow-wrap:anywhere]',
-  variants: { isCentered: { true: 'web:[text-wrap:balance]', false: 'web:[text-wrap:pretty]' } },
+  variants: {
+    isCentered: { true: 'web:[text-wrap-style:balance]', false: 'web:[text-wrap-style:pretty]' },
+  },
 });
 
 type Alignment = 'start' | 'center';
