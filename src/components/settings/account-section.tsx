@@ -34,11 +34,7 @@ export function AccountSection({ profile }: { profile: Profile }): ReactElement 
           savedText={profile.firstName ?? ''}
           onSave={(firstName) => session.updateProfile({ firstName })}
         />
-        <Row
-          icon={Mail}
-          label={t('settings.email')}
-          description={formatEmail(profile.email)}
-        />
+        <Row icon={Mail} label={t('settings.email')} description={formatEmail(profile.email)} />
         <LinkRow
           icon={LogOut}
           label={t('settings.signOut.action')}
