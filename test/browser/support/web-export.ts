@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { mkdir, mkdtemp } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { spawnExpo } from '../../../dev/expo-cli';
@@ -15,7 +16,10 @@ const EXPORTS_DIRECTORY = path.join(__dirname, '../../../dev/dist');
 export async function exportWebApp(): Promise<string> {
   await mkdir(EXPORTS_DIRECTORY, { recursive: true });
   const outputDirectory = await mkdtemp(path.join(EXPORTS_DIRECTORY, 'web-'));
-  const expo = spawnExpo(['export', '--platform', 'web', '--output-dir', outputDirectory], {
+  // On two cores, Metro's default is one worker.
+  const workerArgs = ['--max-workers', String(availableParallelism())];
+  const args = ['export', '--platform', 'web', '--output-dir', outputDirectory, ...workerArgs];
+  const expo = spawnExpo(args, {
     EXPO_PUBLIC_API_URL: EXPORT_API_URL,
     EXPO_PUBLIC_DEV_HUB_URL: EXPORT_HUB_URL,
     EXPO_PUBLIC_MAPBOX_TOKEN: '',
