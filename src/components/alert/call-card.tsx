@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getAlertAppearance } from '@/components/ui/alert-appearance';
 import { Button } from '@/components/ui/button';
 import { PinnedContent } from '@/components/ui/font-scale-limit';
 import { Icon } from '@/components/ui/icon';
@@ -45,7 +46,7 @@ export function CallCard({ alert }: { alert: RunningAlert }): ReactElement {
   const [isHelpOpen, setIsHelpOpen] = useState(false);
 
   const isTest = isTestAlarm(alert);
-  const color = isTest ? 'onTest' : 'onEmergency';
+  const color = getAlertAppearance(isTest).content;
   const timer = <ElapsedTime since={alert.raisedAt} color={color} />;
   const { primary, nearby, alternatives } = listCallNumbers(alert);
   const helpTitle = t(

@@ -3,6 +3,7 @@ import PhoneCall from 'lucide-react-native/icons/phone-call';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getAlertAppearance } from '@/components/ui/alert-appearance';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 
@@ -51,14 +52,15 @@ export function EmergencyButtonFace({
   hint,
 }: EmergencyButtonFaceProps): ReactElement {
   const diameter = size - 2 * HALO_WIDTH;
-  const line = { diameter, color: isTest ? 'onTest' : 'onEmergency' } as const;
+  const { background, content } = getAlertAppearance(isTest);
+  const line = { diameter, color: content };
   return (
     <View
       className={`items-center justify-center rounded-full ${isTest ? 'bg-testSurface' : 'bg-emergencySurface'}`}
       style={{ width: size, height: size }}
     >
       {holdStartedAt === null ? null : (
-        <HoldRing size={size} color={isTest ? 'test' : 'emergency'} startedAt={holdStartedAt} />
+        <HoldRing size={size} color={background} startedAt={holdStartedAt} />
       )}
       <View
         className={`items-center justify-center rounded-full px-3 ${isTest ? 'bg-test' : 'bg-emergency'}`}

@@ -2,6 +2,7 @@ import type { Coordinates } from '@nearhand/domain/geo';
 import type { ReactElement } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
+import { getAlertAppearance } from '@/components/ui/alert-appearance';
 import type { Colors } from '@/lib/theme/colors';
 
 /** Each symbol is centred on (0, 0) and stays within this distance of it. */
@@ -27,7 +28,8 @@ interface MapSymbol {
 }
 
 function drawScenePin(colors: Colors, isTest: boolean): ReactElement {
-  const fill = isTest ? colors.test : colors.emergency;
+  const { background, content } = getAlertAppearance(isTest);
+  const fill = colors[background];
   return (
     <G>
       <Ellipse rx={10} ry={4} fill={fill} opacity={0.3} />
@@ -38,7 +40,7 @@ function drawScenePin(colors: Colors, isTest: boolean): ReactElement {
         strokeWidth={2}
         strokeLinejoin="round"
       />
-      <Path d={HEART_PATH} fill={isTest ? colors.onTest : colors.onEmergency} />
+      <Path d={HEART_PATH} fill={colors[content]} />
     </G>
   );
 }
