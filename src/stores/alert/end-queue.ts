@@ -72,6 +72,10 @@ export function createEndQueue(core: Core): EndQueue {
   }
 
   runWhenReachable(core, flushEnds);
+  // Unlike the responder's outbox, this queue outlasts a session.
+  session.state.subscribe(({ profile }, previous) => {
+    if (profile !== null && previous.profile === null) void flushEnds();
+  });
 
   return {
     state,
