@@ -6,7 +6,9 @@ import { notifyManager } from '@tanstack/react-query';
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+
+// expo-router's testing library loads this, and with it all of Reanimated, which no screen uses.
+jest.mock('react-native-reanimated/mock', () => ({ default: {} }));
 
 // Jest has no layout. These are the sizes from FlashList's jestSetup.js, which cannot be loaded in
 // 2.0.2: it replaces FlashList with an export that does not exist.
