@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { setColorScheme } from './support/display';
 import { listAxeViolations, listSmallTargets } from './support/page-audits';
-import { CALLER } from './support/personas';
+import { CALLER, SCENE } from './support/personas';
 import { findRoute, listRoutes } from './support/routes';
 import { openTab } from './support/steps';
 import { ALL_TOURS } from './support/tours/all-tours';
@@ -22,6 +22,18 @@ async function expectAccessibleState(page: Page): Promise<void> {
 
 test('the tours cover every route in src/app', () => {
   expect(new Set(ALL_TOURS.flatMap(({ routes }) => routes))).toEqual(new Set(listRoutes()));
+});
+
+test('a repeated audit of a document reports a new violation', async ({ createPhone }) => {
+  const phone = await createPhone({ position: SCENE });
+  const text = phone.getText('Hold one button');
+  await phone.page.goto('/');
+  await expect(text).toBeVisible();
+  await listAxeViolations(phone.page);
+
+  await text.evaluate((element) => element.style.setProperty('color', 'lightgray'));
+
+  expect(await listAxeViolations(phone.page)).toEqual([expect.stringMatching(/^color-contrast:/)]);
 });
 
 for (const tour of ALL_TOURS) {

@@ -1,17 +1,24 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
+import axe from 'axe-core';
 
 const WCAG_22_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR = 'a, button, input, textarea, [role=radio], [role=switch], [role=tab]';
 
+declare global {
+  interface Window {
+    axe: typeof axe;
+  }
+}
+
 export async function listAxeViolations(page: Page): Promise<string[]> {
-  // The default mode opens another page for each run, which only cross-origin frames need.
-  const axe = new AxeBuilder({ page }).setLegacyMode();
-  const { violations } = await axe
-    .options({ resultTypes: ['violations'] })
-    .withTags(WCAG_22_AA_TAGS)
-    .analyze();
+  // Once per document. @axe-core/playwright would evaluate the 1 MB source for every audit.
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  if (!isAxeLoaded) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(
+    (tags) => window.axe.run({ runOnly: tags, resultTypes: ['violations'] }),
+    WCAG_22_AA_TAGS,
+  );
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
   );
