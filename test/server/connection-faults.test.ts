@@ -4,9 +4,9 @@ import { STREAM_HEARTBEAT_INTERVAL_MS } from '@nearhand/domain/limits';
 
 import { STREAMS_CHANNEL } from '../../server/alerts/stream-messages';
 import { buildUpload, sendRequest } from './helpers/api-client';
+import { startDatabaseProxy } from './helpers/database-proxy';
 import { addCleanup, createDatabaseForTest, startServerForTest } from './helpers/lifecycle';
 import { openStream } from './helpers/streams';
-import { startDatabaseProxy } from './helpers/tcp-proxy';
 import { createResponder, createUser, createUsers } from './helpers/users';
 import { waitForAssertion } from './helpers/wait-for-assertion';
 

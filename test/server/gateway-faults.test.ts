@@ -1,9 +1,8 @@
 import { startMailSink } from '../../dev/server/mail-sink';
 import { runInParallel, sendRequest } from './helpers/api-client';
 import { waitForEmptyJobQueues } from './helpers/database-state';
-import { addCleanup, startServerForTest } from './helpers/lifecycle';
+import { addCleanup, startProxyForTest, startServerForTest } from './helpers/lifecycle';
 import { openStream } from './helpers/streams';
-import { startTcpProxy } from './helpers/tcp-proxy';
 import { createResponder, createUser, createUsers, type TestUser } from './helpers/users';
 import { waitForAssertion } from './helpers/wait-for-assertion';
 
@@ -129,7 +128,7 @@ describe('the mail server', () => {
   async function startServerBehindMailProxy() {
     const mailSink = await startMailSink(() => undefined);
     addCleanup(mailSink.close);
-    const proxy = await startTcpProxy({
+    const proxy = await startProxyForTest({
       host: '127.0.0.1',
       port: Number(new URL(mailSink.url).port),
     });

@@ -2,11 +2,11 @@ import { Client } from 'pg';
 
 import journal from '../../server/db/migrations/meta/_journal.json';
 import { buildUpload, NEAR_SCENE, runInParallel, SCENE, sendRequest } from './helpers/api-client';
+import { startDatabaseProxy } from './helpers/database-proxy';
 import { findLeaks } from './helpers/database-state';
 import { addCleanup, createDatabaseForTest, startServerForTest } from './helpers/lifecycle';
 import { getFaultyServerArgs, runScript, startServerProcess } from './helpers/processes';
 import { openStream } from './helpers/streams';
-import { startDatabaseProxy } from './helpers/tcp-proxy';
 import { createResponder, createUser, createUsers, TEST_NUMBER } from './helpers/users';
 import { waitForAssertion } from './helpers/wait-for-assertion';
 

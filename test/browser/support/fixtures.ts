@@ -1,8 +1,8 @@
 import { expect, test as baseTest } from '@playwright/test';
 
-import { launchChromium } from './chromium';
 import type { Persona } from './personas';
 import { createPhone, type Phone, type PhoneOptions } from './phone';
+import { launchSharedBrowser, type SharedBrowser } from './shared-browser';
 import { waitForHome, waitForPushRegistration } from './steps';
 import { startTestBackend, type TestBackend, type User } from './test-backend';
 import { EXPORT_API_URL, EXPORT_HUB_URL } from './web-export';
@@ -17,6 +17,11 @@ interface Fixtures {
   openSignedInPhone(persona: Persona): Promise<Phone & { user: User }>;
 }
 
+interface WorkerFixtures {
+  /** A worker's tests share one Chromium process, and no browser context. */
+  sharedBrowser: SharedBrowser;
+}
+
 function listForeignUrls(phone: Phone, ownUrls: string[]): string[] {
   const ownHosts = [...ownUrls, EXPORT_API_URL, EXPORT_HUB_URL].map((url) => new URL(url).host);
   return phone.requests
@@ -24,7 +29,16 @@ function listForeignUrls(phone: Phone, ownUrls: string[]): string[] {
     .filter((url) => !ownHosts.includes(new URL(url).host));
 }
 
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<Fixtures, WorkerFixtures>({
+  sharedBrowser: [
+    async ({}, use) => {
+      const sharedBrowser = await launchSharedBrowser();
+      await use(sharedBrowser);
+      await sharedBrowser.close();
+    },
+    { scope: 'worker' },
+  ],
+
   appUrl: String(process.env.TEST_APP_URL),
 
   async backend({ appUrl }, use) {
@@ -33,18 +47,16 @@ export const test = baseTest.extend<Fixtures>({
     await backend.close();
   },
 
-  async createPhone({ appUrl, backend }, use) {
-    const browser = await launchChromium({
-      [EXPORT_API_URL]: backend.apiUrl,
-      [EXPORT_HUB_URL]: backend.hubUrl,
-    });
+  async createPhone({ appUrl, backend, sharedBrowser }, use) {
+    const { browser, setBackend } = sharedBrowser;
+    setBackend(backend);
     const phones: Phone[] = [];
     await use(async (options) => {
       const phone = await createPhone(browser, appUrl, options);
       phones.push(phone);
       return phone;
     });
-    await browser.close();
+    await Promise.all(browser.contexts().map((context) => context.close()));
     expect(
       phones.flatMap(({ errors }) => errors),
       'page errors',

@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { spawnExpo } from '../../../dev/expo-cli';
 
-/** Compiled into the export. `launchChromium` maps them to the ports of one backend. */
+/** Compiled into the export. `launchChromium` maps them to loopback ports. */
 export const EXPORT_API_URL = 'http://api.nearhand.localhost';
 export const EXPORT_HUB_URL = 'http://hub.nearhand.localhost';
 

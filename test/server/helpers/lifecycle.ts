@@ -1,4 +1,7 @@
+import type { NetConnectOpts } from 'node:net';
+
 import { createTestDatabase } from '@test/support/database';
+import { startTcpProxy } from '@test/support/tcp-proxy';
 import {
   startTestServer,
   type TestServer,
@@ -26,6 +29,13 @@ export async function startServerForTest(options?: TestServerOptions) {
   const server = await startTestServer(options);
   addCleanup(server.close);
   return server;
+}
+
+export async function startProxyForTest(target: NetConnectOpts) {
+  const proxy = await startTcpProxy();
+  addCleanup(proxy.close);
+  proxy.setTarget(target);
+  return proxy;
 }
 
 /** One server for all tests of the enclosing block. Its fields are set before the first test. */
