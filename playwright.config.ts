@@ -4,7 +4,8 @@ export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/browser/support/global-setup.ts',
   fullyParallel: true,
-  workers: 2,
+  // Keeps two cores busy while a test waits for a 2-second hold.
+  workers: 3,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
