@@ -21,3 +21,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The default scheduler is a timer, which would update components after act() has returned.
 notifyManager.setScheduler(queueMicrotask);
+
+// React Native's preset makes this jest.fn(Date.now), which records React's calls for every fiber.
+performance.now = Date.now;
