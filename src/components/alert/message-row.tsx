@@ -17,7 +17,6 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { ZERO_WIDTH_SPACE } from '@/lib/i18n/formatters';
 import {
   getMessageRecipient,
   getMessageStatus,
@@ -39,10 +38,9 @@ const STATUS_ICONS: Record<MessageStatus, LucideIcon> = {
 /** A test number is wider than a narrow row, where it would leave one digit on the next line. */
 function useRecipientText(alert: RunningAlert): string {
   const { isNarrow } = useWindowLayout();
+  const { formatLeftToRight, formatWrappablePhoneNumber } = useFormatters();
   const number = getMessageRecipient(alert);
-  return useFormatters().formatLeftToRight(
-    isNarrow ? number.replace(/\B\d{6}$/, `${ZERO_WIDTH_SPACE}$&`) : number,
-  );
+  return isNarrow ? formatWrappablePhoneNumber(number) : formatLeftToRight(number);
 }
 
 export function MessageRow({ alert }: { alert: RunningAlert }): ReactElement {

@@ -3,7 +3,7 @@ import { getTextDirection, matchLanguage } from '@nearhand/domain/languages';
 import type { TFunction } from 'i18next';
 
 /** Lets a line wrap without a hyphen. */
-export const ZERO_WIDTH_SPACE = '\u200B';
+const ZERO_WIDTH_SPACE = '\u200B';
 
 /** Built only on the parts of Intl that Hermes implements. */
 export interface Formatters {
@@ -17,6 +17,8 @@ export interface Formatters {
   formatCountry(country: string): string;
   /** Lets a long address wrap at its punctuation. */
   formatEmail(email: string): string;
+  /** Lets a long phone number wrap before its last six digits. */
+  formatWrappablePhoneNumber(number: string): string;
   /** Keeps a phone number, code or coordinate pair left to right in right-to-left text. */
   formatLeftToRight(text: string): string;
 }
@@ -55,6 +57,8 @@ export function createFormatters(t: TFunction, languageTag: string): Formatters 
     formatTime: (timestamp) => timeFormat.format(timestamp),
     formatCountry: (country) => t(`countries.${country}`, { defaultValue: country }),
     formatEmail: (email) => formatLeftToRight(email.replace(/[.@+_]/g, `${ZERO_WIDTH_SPACE}$&`)),
+    formatWrappablePhoneNumber: (number) =>
+      formatLeftToRight(number.replace(/\B\d{6}$/, `${ZERO_WIDTH_SPACE}$&`)),
     formatLeftToRight,
   };
 }

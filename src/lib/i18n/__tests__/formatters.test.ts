@@ -20,6 +20,8 @@ it.each([
   ['en-GB', 'formatDate', new Date(2027, 0, 8).getTime(), '8 Jan 2027'],
   ['de-DE', 'formatCountry', 'AT', 'Österreich'],
   ['en-GB', 'formatEmail', 'a.b@example.org', 'a\u200B.b\u200B@example\u200B.org'],
+  ['en-GB', 'formatWrappablePhoneNumber', '+447700900123', '+447700\u200B900123'],
+  ['en-GB', 'formatWrappablePhoneNumber', '112', '112'],
   ['ar-EG', 'formatNumber', 1.5, '1.5'],
   ['ar-EG', 'formatLeftToRight', '+4930', '\u2066+4930\u2069'],
 ])('%s %s(%j) gives %s', async (languageTag, formatterName, value, expected) => {
