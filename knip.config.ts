@@ -17,6 +17,8 @@ export default {
       ignoreDependencies: [
         // Pins one copy for gluestack, which otherwise installs one per dependency.
         'react-aria',
+        // Reanimated's native peer, pinned to the version of the Expo SDK.
+        'react-native-worklets',
         // Used by `expo prebuild`.
         'expo-splash-screen',
         'expo-system-ui',

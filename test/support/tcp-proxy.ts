@@ -11,7 +11,7 @@ import { pipeline } from 'node:stream';
 /** `refuse` resets new connections; `stall` accepts them and never answers. */
 type ProxyMode = 'forward' | 'refuse' | 'stall';
 
-export interface TcpProxy {
+interface TcpProxy {
   port: number;
   /** The open client connections. */
   sockets: Set<Socket>;
