@@ -1,3 +1,5 @@
+import { parseAddress } from '@test/support/tcp-proxy';
+
 import { startMailSink } from '../../dev/server/mail-sink';
 import { runInParallel, sendRequest } from './helpers/api-client';
 import { waitForEmptyJobQueues } from './helpers/database-state';
@@ -128,10 +130,7 @@ describe('the mail server', () => {
   async function startServerBehindMailProxy() {
     const mailSink = await startMailSink(() => undefined);
     addCleanup(mailSink.close);
-    const proxy = await startProxyForTest({
-      host: '127.0.0.1',
-      port: Number(new URL(mailSink.url).port),
-    });
+    const proxy = await startProxyForTest(parseAddress(mailSink.url));
     const server = await startServerForTest({
       environment: { SMTP_URL: `smtp://127.0.0.1:${proxy.port}` },
     });

@@ -22,6 +22,11 @@ interface TcpProxy {
   close(): void;
 }
 
+export function parseAddress(url: string): NetConnectOpts {
+  const { hostname, port } = new URL(url);
+  return { host: hostname, port: Number(port) };
+}
+
 /** Listens on a free loopback port, and refuses connections until it has a target. */
 export async function startTcpProxy(): Promise<TcpProxy> {
   const sockets = new Set<Socket>();

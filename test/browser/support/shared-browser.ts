@@ -1,8 +1,6 @@
-import type { NetConnectOpts } from 'node:net';
-
 import type { Browser } from '@playwright/test';
 
-import { startTcpProxy } from '../../support/tcp-proxy';
+import { parseAddress, startTcpProxy } from '../../support/tcp-proxy';
 import { launchChromium } from './chromium';
 import type { TestBackend } from './test-backend';
 import { EXPORT_API_URL, EXPORT_HUB_URL } from './web-export';
@@ -12,11 +10,6 @@ export interface SharedBrowser {
   /** Sends new connections for the export's API and hub addresses to `backend`. */
   setBackend(backend: TestBackend): void;
   close(): Promise<void>;
-}
-
-function parseAddress(url: string): NetConnectOpts {
-  const { hostname, port } = new URL(url);
-  return { host: hostname, port: Number(port) };
 }
 
 /** Chromium's host mapping is fixed at launch, so it names proxies whose targets can change. */
